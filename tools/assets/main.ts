@@ -1,0 +1,3 @@
+import { generateAssets } from './generate';
+
+void generateAssets();

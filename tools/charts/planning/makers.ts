@@ -1,0 +1,3 @@
+import type { TileMaker } from '../model';
+
+export const planningMakers: TileMaker[] = [];

@@ -1,0 +1,3 @@
+import type { Command } from 'commander';
+
+export function addFishingVerb(_parent: Command): void {}

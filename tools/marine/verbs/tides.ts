@@ -1,0 +1,3 @@
+import type { Command } from 'commander';
+
+export function addTidesVerb(_parent: Command): void {}
