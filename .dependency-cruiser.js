@@ -11,7 +11,12 @@ module.exports = {
       from: { path: folders([layer]) },
       to: { path: folders(layers.slice(0, above + 1)) },
     })),
-    { name: 'app-never-imports-tools', severity: 'error', from: { path: '^src/' }, to: { path: '^(tools|tests|e2e)/' } },
+    {
+      name: 'app-never-imports-tools',
+      severity: 'error',
+      from: { path: '^src/' },
+      to: { path: '^(tools|tests|e2e)/' },
+    },
     {
       name: 'tools-import-from-map-down',
       severity: 'error',

@@ -8,7 +8,10 @@ export type Host = { server: Server; url: string };
 
 /** A static host. `mounts` maps a path prefix to a folder, and the first prefix that matches serves. */
 export async function serveFolders(mounts: Record<string, string>, port: number, host = '127.0.0.1'): Promise<Host> {
-  const routes = Object.entries(mounts).map(([prefix, dir]) => ({ prefix, serve: sirv(dir, { dev: true, etag: true }) }));
+  const routes = Object.entries(mounts).map(([prefix, dir]) => ({
+    prefix,
+    serve: sirv(dir, { dev: true, etag: true }),
+  }));
   const server = createServer((request, response) => {
     response.setHeader('Access-Control-Allow-Origin', '*');
     const route = routes.find(({ prefix }) => request.url?.startsWith(prefix));

@@ -6,12 +6,20 @@ import { PROJECT_DIR } from './paths';
 
 function filesOf(path: string): string[] {
   const stats = statSync(path, { throwIfNoEntry: false });
-  if (stats?.isDirectory()) return readdirSync(path).sort().flatMap((name) => filesOf(join(path, name)));
+  if (stats?.isDirectory())
+    return readdirSync(path)
+      .sort()
+      .flatMap((name) => filesOf(join(path, name)));
   return stats ? [path] : [];
 }
 
 /** Runs `make` unless `outDir` was made from the same inputs. Inputs are files or folders, relative to the project. */
-export async function makeWhenChanged(outDir: string, inputs: readonly string[], make: () => Promise<void>, settings = ''): Promise<void> {
+export async function makeWhenChanged(
+  outDir: string,
+  inputs: readonly string[],
+  make: () => Promise<void>,
+  settings = '',
+): Promise<void> {
   const hash = createHash('sha256').update(inputs.join()).update(settings);
   for (const file of inputs.flatMap((input) => filesOf(resolve(PROJECT_DIR, input)))) hash.update(readFileSync(file));
   const stamp = hash.digest('hex');

@@ -12,7 +12,9 @@ const INPUTS = ['src', 'assets', 'index.web.ts', 'app.config.ts', 'package-lock.
 
 export async function buildWebApp(): Promise<void> {
   await generateAssets();
-  const settings = JSON.stringify(Object.entries(process.env).filter(([name]) => name.startsWith('MARINE_') && name !== 'MARINE_TEST_DATA'));
+  const settings = JSON.stringify(
+    Object.entries(process.env).filter(([name]) => name.startsWith('MARINE_') && name !== 'MARINE_TEST_DATA'),
+  );
   const make = async (): Promise<void> => {
     console.error('Building the app for the browser…');
     await runExpo(['export', '--platform', 'web', '--output-dir', WEB_BUILD_DIR]);

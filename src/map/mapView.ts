@@ -7,7 +7,14 @@ import type { PaintKit } from './paintKit';
 import type { View } from './view';
 
 /** Legs follow the great circle. */
-export type Polyline = { kind: 'polyline'; points: readonly LatLon[]; colour: ChartColour; widthDp: number; dashDp?: readonly number[]; cased?: boolean };
+export type Polyline = {
+  kind: 'polyline';
+  points: readonly LatLon[];
+  colour: ChartColour;
+  widthDp: number;
+  dashDp?: readonly number[];
+  cased?: boolean;
+};
 
 export type Marker = {
   kind: 'marker';
@@ -25,10 +32,19 @@ export type Marker = {
 };
 
 /** Edges are straight on the chart, as the sides of a box are. */
-export type Area = { kind: 'area'; points: readonly LatLon[]; colour: ChartColour; opacity: number; outlineDp?: number };
+export type Area = {
+  kind: 'area';
+  points: readonly LatLon[];
+  colour: ChartColour;
+  opacity: number;
+  outlineDp?: number;
+};
 export type Circle = { kind: 'circle'; at: LatLon; radiusM: number; colour: ChartColour };
 /** For whole fields, such as wind, that are too many to list as shapes. */
-export type Painting = { kind: 'painting'; paint: (kit: PaintKit, canvas: SkCanvas, view: View, palette: ChartPalette) => void };
+export type Painting = {
+  kind: 'painting';
+  paint: (kit: PaintKit, canvas: SkCanvas, view: View, palette: ChartPalette) => void;
+};
 export type MapShape = Polyline | Marker | Area | Circle | Painting;
 
 /** From the bottom up. */

@@ -18,7 +18,8 @@ export function paintChart(kit: PaintKit, canvas: SkCanvas, view: View, scene: S
     paintGround(kit, canvas, view, scene.coastline, style);
   }
   const hatching: number[][] = [];
-  for (let x = 0; x < view.widthDp + view.heightDp; x += HATCH_SPACING_DP) hatching.push([x, 0, x - view.heightDp, view.heightDp]);
+  for (let x = 0; x < view.widthDp + view.heightDp; x += HATCH_SPACING_DP)
+    hatching.push([x, 0, x - view.heightDp, view.heightDp]);
   kit.drawPaths(canvas, hatching, false, kit.stroke(palette.hatch, 0.6));
   paintGround(kit, canvas, view, scene.chart, style);
   paintMarks(kit, canvas, view, scene.chart, style);

@@ -8,13 +8,25 @@ import type { PaintKit } from './paintKit';
 import type { SceneTile } from './scene';
 import { dpPerWorld, worldToScreen, type View } from './view';
 
-type Pass = { takes: (feature: TileFeature) => boolean; fill?: ChartColour; line?: [colour: ChartColour, widthDp: number, dashDp?: number[]] };
+type Pass = {
+  takes: (feature: TileFeature) => boolean;
+  fill?: ChartColour;
+  line?: [colour: ChartColour, widthDp: number, dashDp?: number[]];
+};
 
 const INTERSECT = 1;
 
 function depthColour({ attributes: { DRVAL1 } }: TileFeature): ChartColour {
   if (typeof DRVAL1 !== 'number') return 'veryShallow';
-  return DRVAL1 < 0 ? 'drying' : DRVAL1 < 1.8 ? 'veryShallow' : DRVAL1 < 5 ? 'shallow' : DRVAL1 < 9 ? 'middling' : 'deep';
+  return DRVAL1 < 0
+    ? 'drying'
+    : DRVAL1 < 1.8
+      ? 'veryShallow'
+      : DRVAL1 < 5
+        ? 'shallow'
+        : DRVAL1 < 9
+          ? 'middling'
+          : 'deep';
 }
 
 const isArea = (feature: TileFeature, cls: string): boolean => feature.cls === cls && feature.type === 'area';
@@ -23,7 +35,8 @@ function passesFor(style: ChartStyle): Pass[] {
   return [
     { takes: (feature) => isArea(feature, 'M_COVR') && feature.attributes.scale !== undefined, fill: 'shallow' },
     ...(['deep', 'middling', 'shallow', 'veryShallow', 'drying'] as const).map((fill) => ({
-      takes: (feature: TileFeature) => DEPTH_AREAS.has(feature.cls) && feature.type === 'area' && depthColour(feature) === fill,
+      takes: (feature: TileFeature) =>
+        DEPTH_AREAS.has(feature.cls) && feature.type === 'area' && depthColour(feature) === fill,
       fill,
     })),
     { takes: ({ cls }) => style.layers.contours && cls === 'DEPCNT', line: ['contour', 0.7] },
@@ -38,7 +51,13 @@ function passesFor(style: ChartStyle): Pass[] {
 }
 
 /** Areas and lines, in each tile's own units because Skia has only 32-bit floats. */
-export function paintGround(kit: PaintKit, canvas: SkCanvas, view: View, tiles: readonly SceneTile[], style: ChartStyle): void {
+export function paintGround(
+  kit: PaintKit,
+  canvas: SkCanvas,
+  view: View,
+  tiles: readonly SceneTile[],
+  style: ChartStyle,
+): void {
   const palette = CHART_PALETTES[style.theme];
   for (const { id, data } of tiles) {
     const corner = worldToScreen(view, { x: id.x / 2 ** id.z, y: id.y / 2 ** id.z });
@@ -50,9 +69,13 @@ export function paintGround(kit: PaintKit, canvas: SkCanvas, view: View, tiles: 
     canvas.scale(dpPerUnit, dpPerUnit);
     canvas.clipRect(kit.skia.XYWHRect(0, 0, data.extent, data.extent), INTERSECT, false);
     for (const { takes, fill, line } of passesFor(style)) {
-      const paint = line ? kit.stroke(palette[line[0]], inUnits(line[1]), line[2]?.map(inUnits)) : kit.fill(palette[fill as ChartColour]);
+      const paint = line
+        ? kit.stroke(palette[line[0]], inUnits(line[1]), line[2]?.map(inUnits))
+        : kit.fill(palette[fill as ChartColour]);
       for (const type of ['area', 'line']) {
-        const paths = data.features.filter((feature) => feature.type === type && takes(feature)).flatMap((feature) => feature.paths);
+        const paths = data.features
+          .filter((feature) => feature.type === type && takes(feature))
+          .flatMap((feature) => feature.paths);
         kit.drawPaths(canvas, paths, type === 'area', paint);
       }
     }

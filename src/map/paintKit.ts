@@ -30,14 +30,21 @@ function keeping<Value>(): (key: string, make: () => Value) => Value {
 export function makePath(skia: SkiaApi, paths: readonly number[][], closed: boolean): SkPath {
   const commands: number[][] = [];
   for (const path of paths) {
-    for (let index = 0; index < path.length; index += 2) commands.push([index === 0 ? VERB.move : VERB.line, path[index], path[index + 1]]);
+    for (let index = 0; index < path.length; index += 2)
+      commands.push([index === 0 ? VERB.move : VERB.line, path[index], path[index + 1]]);
     if (closed) commands.push([VERB.close]);
   }
   return skia.Path.MakeFromCmds(commands) as SkPath;
 }
 
 export function createPaintKit(skia: SkiaApi, fontFiles: Record<FontStyle, Uint8Array>): PaintKit {
-  const [paints, fonts, typefaces, svgPaths, advances] = [keeping<SkPaint>(), keeping<SkFont>(), keeping<SkTypeface>(), keeping<SkPath>(), keeping<number>()];
+  const [paints, fonts, typefaces, svgPaths, advances] = [
+    keeping<SkPaint>(),
+    keeping<SkFont>(),
+    keeping<SkTypeface>(),
+    keeping<SkPath>(),
+    keeping<number>(),
+  ];
   function newPaint(colour: string): SkPaint {
     const paint = skia.Paint();
     paint.setColor(skia.Color(colour));
@@ -71,7 +78,10 @@ export function createPaintKit(skia: SkiaApi, fontFiles: Record<FontStyle, Uint8
         return paint;
       }),
     textWidth: (text, style, size) =>
-      [...text].reduce((sum, letter) => sum + size * advances(style + letter, () => font(style, 100).getTextWidth(letter) / 100), 0),
+      [...text].reduce(
+        (sum, letter) => sum + size * advances(style + letter, () => font(style, 100).getTextWidth(letter) / 100),
+        0,
+      ),
     svgPath: (svg) => svgPaths(svg, () => skia.Path.MakeFromSVGString(svg) as SkPath),
     drawPaths(canvas, paths, closed, ...withPaints) {
       if (paths.length === 0) return;

@@ -28,14 +28,23 @@ function marksInView(view: View, tiles: readonly SceneTile[]): Mark[] {
     features.flatMap((feature) => {
       const [unitX, unitY] = feature.paths[0];
       if (feature.type !== 'point' || unitX < 0 || unitY < 0 || unitX >= extent || unitY >= extent) return [];
-      const { x, y } = worldToScreen(view, { x: (id.x + unitX / extent) / 2 ** id.z, y: (id.y + unitY / extent) / 2 ** id.z });
+      const { x, y } = worldToScreen(view, {
+        x: (id.x + unitX / extent) / 2 ** id.z,
+        y: (id.y + unitY / extent) / 2 ** id.z,
+      });
       return x > -20 && y > -20 && x < view.widthDp + 20 && y < view.heightDp + 20 ? [{ x, y, feature }] : [];
     }),
   );
 }
 
 /** Symbols and text, which stay upright and of one size. */
-export function paintMarks(kit: PaintKit, canvas: SkCanvas, view: View, tiles: readonly SceneTile[], style: ChartStyle): void {
+export function paintMarks(
+  kit: PaintKit,
+  canvas: SkCanvas,
+  view: View,
+  tiles: readonly SceneTile[],
+  style: ChartStyle,
+): void {
   const palette = CHART_PALETTES[style.theme];
   const taken: number[][] = [];
   function symbol({ x, y }: Mark, svg: string, fill?: ChartColour): void {
@@ -54,25 +63,37 @@ export function paintMarks(kit: PaintKit, canvas: SkCanvas, view: View, tiles: r
     canvas.drawText(text, x - half, y + 4, kit.fill(palette[colour]), kit.font(font, 12));
   }
 
-  if (tiles.some(({ data }) => data.features.some(({ cls, attributes }) => cls === 'M_COVR' && attributes.source === 'Practice chart'))) {
+  if (
+    tiles.some(({ data }) =>
+      data.features.some(({ cls, attributes }) => cls === 'M_COVR' && attributes.source === 'Practice chart'),
+    )
+  ) {
     const text = 'PRACTICE CHART · INVENTED';
     const x = (view.widthDp - kit.textWidth(text, 'bold', 22)) / 2;
-    for (let y = 120; y < view.heightDp; y += 320) canvas.drawText(text, x, y, kit.fill(palette.magenta, 0.2), kit.font('bold', 22));
+    for (let y = 120; y < view.heightDp; y += 320)
+      canvas.drawText(text, x, y, kit.fill(palette.magenta, 0.2), kit.font('bold', 22));
   }
   const marks = view.zoom < 10 ? [] : marksInView(view, tiles);
   for (const mark of marks) {
     const { cls, attributes } = mark.feature;
     const colour = S57_COLOURS[String(attributes.COLOUR).split(',')[0]] ?? 'white';
     if (cls === 'LNDARE') symbol(mark, SYMBOLS.islet, 'land');
-    else if (SUBMERGED_DANGERS.has(cls) && view.zoom >= 12) symbol(mark, cls === 'WRECKS' ? SYMBOLS.wreck : SYMBOLS.rock);
+    else if (SUBMERGED_DANGERS.has(cls) && view.zoom >= 12)
+      symbol(mark, cls === 'WRECKS' ? SYMBOLS.wreck : SYMBOLS.rock);
     else if (!style.layers.navAids) continue;
     else if (cls === 'LIGHTS') symbol(mark, SYMBOLS.flare, colour === 'white' ? 'yellow' : colour);
     else if (BEACONS.has(cls)) symbol(mark, SYMBOLS.beacon, colour);
-    else if (BUOYS.has(cls)) symbol(mark, attributes.BOYSHP === 1 ? SYMBOLS.cone : attributes.BOYSHP === 2 ? SYMBOLS.can : SYMBOLS.pillar, colour);
+    else if (BUOYS.has(cls))
+      symbol(
+        mark,
+        attributes.BOYSHP === 1 ? SYMBOLS.cone : attributes.BOYSHP === 2 ? SYMBOLS.can : SYMBOLS.pillar,
+        colour,
+      );
   }
   for (const mark of marks) {
     const { cls, attributes } = mark.feature;
-    if ((cls === 'LNDRGN' || cls === 'SEAARE') && attributes.OBJNAM) label(mark, String(attributes.OBJNAM), 'bold', 'ink', 2);
+    if ((cls === 'LNDRGN' || cls === 'SEAARE') && attributes.OBJNAM)
+      label(mark, String(attributes.OBJNAM), 'bold', 'ink', 2);
   }
   const depthOf = ({ feature }: Mark): number => Number(feature.attributes.DEPTH);
   const soundings = style.layers.soundings ? marks.filter(({ feature }) => feature.cls === 'SOUNDG') : [];

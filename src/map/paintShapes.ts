@@ -25,9 +25,17 @@ export function screenPath(view: View, points: readonly LatLon[]): number[] {
 }
 
 function paintPolyline(kit: PaintKit, canvas: SkCanvas, view: View, line: Polyline, palette: ChartPalette): void {
-  const points = line.points.flatMap((point, index) => (index === 0 ? [point] : greatCirclePoints(line.points[index - 1], point, CHORD_NM).slice(1)));
+  const points = line.points.flatMap((point, index) =>
+    index === 0 ? [point] : greatCirclePoints(line.points[index - 1], point, CHORD_NM).slice(1),
+  );
   const casing = line.cased ? [kit.stroke(palette.halo, line.widthDp + 3)] : [];
-  kit.drawPaths(canvas, [screenPath(view, points)], false, ...casing, kit.stroke(palette[line.colour], line.widthDp, line.dashDp));
+  kit.drawPaths(
+    canvas,
+    [screenPath(view, points)],
+    false,
+    ...casing,
+    kit.stroke(palette[line.colour], line.widthDp, line.dashDp),
+  );
 }
 
 function paintMarker(kit: PaintKit, canvas: SkCanvas, view: View, marker: Marker, palette: ChartPalette): void {
@@ -44,18 +52,39 @@ function paintMarker(kit: PaintKit, canvas: SkCanvas, view: View, marker: Marker
   }
   canvas.restore();
   const font = kit.font('bold', LABEL_SIZE);
-  if (badge) canvas.drawText(badge, x - kit.textWidth(badge, 'bold', LABEL_SIZE) / 2, y + 4.5, kit.fill(marker.hollow ? colour : palette.halo), font);
-  if (label) for (const paint of [kit.stroke(palette.halo, 3), kit.fill(palette.ink)]) canvas.drawText(label, x + radiusDp + 5, y + 4.5, paint, font);
+  if (badge)
+    canvas.drawText(
+      badge,
+      x - kit.textWidth(badge, 'bold', LABEL_SIZE) / 2,
+      y + 4.5,
+      kit.fill(marker.hollow ? colour : palette.halo),
+      font,
+    );
+  if (label)
+    for (const paint of [kit.stroke(palette.halo, 3), kit.fill(palette.ink)])
+      canvas.drawText(label, x + radiusDp + 5, y + 4.5, paint, font);
 }
 
-export function paintShapes(kit: PaintKit, canvas: SkCanvas, view: View, shapes: readonly MapShape[], palette: ChartPalette): void {
+export function paintShapes(
+  kit: PaintKit,
+  canvas: SkCanvas,
+  view: View,
+  shapes: readonly MapShape[],
+  palette: ChartPalette,
+): void {
   for (const shape of shapes) {
     if (shape.kind === 'polyline') paintPolyline(kit, canvas, view, shape, palette);
     else if (shape.kind === 'marker') paintMarker(kit, canvas, view, shape, palette);
     else if (shape.kind === 'painting') shape.paint(kit, canvas, view, palette);
     else if (shape.kind === 'area') {
       const outline = shape.outlineDp ? [kit.stroke(palette[shape.colour], shape.outlineDp)] : [];
-      kit.drawPaths(canvas, [screenPath(view, shape.points)], true, kit.fill(palette[shape.colour], shape.opacity), ...outline);
+      kit.drawPaths(
+        canvas,
+        [screenPath(view, shape.points)],
+        true,
+        kit.fill(palette[shape.colour], shape.opacity),
+        ...outline,
+      );
     } else {
       const { x, y } = project(view, shape.at);
       const radiusDp = (shape.radiusM / metresPerWorld(shape.at.lat)) * dpPerWorld(view.zoom);

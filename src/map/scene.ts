@@ -14,7 +14,11 @@ async function loadTiles(charts: ChartSet, view: View): Promise<SceneTile[]> {
     const held = findServingTile(charts, 'display', { ...wanted, x: wanted.x & (2 ** z - 1) });
     if (!held) continue;
     const id = ancestorTile(wanted, held.id.z);
-    if (!loading.has(tileKey(id))) loading.set(tileKey(id), readVectorTile(charts, held.file).then((data) => ({ id, data })));
+    if (!loading.has(tileKey(id)))
+      loading.set(
+        tileKey(id),
+        readVectorTile(charts, held.file).then((data) => ({ id, data })),
+      );
   }
   // A tile that cannot be read stays hatched, like any water without a chart.
   const results = await Promise.allSettled(loading.values());

@@ -56,7 +56,9 @@ export function unproject(view: View, point: ScreenPoint): LatLon {
 }
 
 export function worldBounds(view: View): { left: number; top: number; right: number; bottom: number } {
-  const corners = [0, 1, 2, 3].map((corner) => screenToWorld(view, { x: (corner & 1) * view.widthDp, y: (corner >> 1) * view.heightDp }));
+  const corners = [0, 1, 2, 3].map((corner) =>
+    screenToWorld(view, { x: (corner & 1) * view.widthDp, y: (corner >> 1) * view.heightDp }),
+  );
   const xs = corners.map(({ x }) => x);
   const ys = corners.map(({ y }) => y);
   return { left: Math.min(...xs), top: Math.min(...ys), right: Math.max(...xs), bottom: Math.max(...ys) };
@@ -66,7 +68,9 @@ export function viewBbox(view: View): Bbox {
   const { left, top, right, bottom } = worldBounds(view);
   const northWest = fromWorld({ x: left, y: top });
   const southEast = fromWorld({ x: right, y: bottom });
-  return right - left >= 1 ? [-180, southEast.lat, 180, northWest.lat] : [northWest.lon, southEast.lat, southEast.lon, northWest.lat];
+  return right - left >= 1
+    ? [-180, southEast.lat, 180, northWest.lat]
+    : [northWest.lon, southEast.lat, southEast.lon, northWest.lat];
 }
 
 /** `x` is not wrapped, so it places the tile beside its neighbours across 180°. */
@@ -86,5 +90,10 @@ export function cameraForBbox(bbox: Bbox, { widthDp, heightDp }: Size, maxZoom =
   const width = bboxWidthDeg(bbox) / 360;
   const height = toWorld({ lat: bbox[1], lon: 0 }).y - northWest.y;
   const zoom = Math.log2((0.7 * Math.min(widthDp / width, heightDp / height)) / TILE_DP);
-  return { x: northWest.x + width / 2, y: northWest.y + height / 2, zoom: Math.max(MIN_ZOOM, Math.min(maxZoom, zoom)), bearingDeg: 0 };
+  return {
+    x: northWest.x + width / 2,
+    y: northWest.y + height / 2,
+    zoom: Math.max(MIN_ZOOM, Math.min(maxZoom, zoom)),
+    bearingDeg: 0,
+  };
 }

@@ -4,9 +4,14 @@ export type ThemeName = (typeof THEME_NAMES)[number];
 type Swatches = readonly [light: string, dark: string, night: string, contrast: string];
 
 /** Turns a table with a row for each role into a palette for each theme. */
-export function palettesFrom<Role extends string>(table: Record<Role, Swatches>): Record<ThemeName, Record<Role, string>> {
+export function palettesFrom<Role extends string>(
+  table: Record<Role, Swatches>,
+): Record<ThemeName, Record<Role, string>> {
   const rows = Object.entries<Swatches>(table);
-  const palettes = THEME_NAMES.map((name, column) => [name, Object.fromEntries(rows.map(([role, row]) => [role, row[column]]))]);
+  const palettes = THEME_NAMES.map((name, column) => [
+    name,
+    Object.fromEntries(rows.map(([role, row]) => [role, row[column]])),
+  ]);
   return Object.fromEntries(palettes);
 }
 

@@ -35,7 +35,13 @@ export function coastlineCell(): Cell {
       geometry: { type: 'Polygon', coordinates: rings.map((ring) => ring.map(([lon, lat]) => [lon + shift, lat])) },
     }));
   });
-  const world = [[-180, -90], [180, -90], [180, 90], [-180, 90], [-180, -90]];
+  const world = [
+    [-180, -90],
+    [180, -90],
+    [180, 90],
+    [-180, 90],
+    [-180, -90],
+  ];
   const source = { id: 'natural-earth', name: 'Natural Earth', notice: 'Made with Natural Earth.', hasDepths: false };
   return cellFromGeoJson({ name: 'WORLD', source, band: 1, issued: '20000101', scale: 50_000_000 }, [
     { cls: 'M_COVR', attributes: { CATCOV: 1 }, geometry: { type: 'Polygon', coordinates: [world] } },

@@ -9,12 +9,16 @@ export const COASTLINE_PACK = join(GENERATED_ASSETS_DIR, 'coastline.pack');
 
 /** Makes the files that the app bundles. */
 export async function generateAssets(): Promise<void> {
-  await makeWhenChanged(GENERATED_ASSETS_DIR, ['tools/assets', 'src/lib/practice', ...CHART_BUILDER_INPUTS], async () => {
-    console.error('Making the bundled charts…');
-    const { practicePack, coastlinePack } = await import('./packs');
-    writeFileSync(PRACTICE_PACK, practicePack());
-    writeFileSync(COASTLINE_PACK, coastlinePack());
-    await (await import('./tideStations')).writeTideStations();
-    await (await import('./sounds')).writeSounds();
-  });
+  await makeWhenChanged(
+    GENERATED_ASSETS_DIR,
+    ['tools/assets', 'src/lib/practice', ...CHART_BUILDER_INPUTS],
+    async () => {
+      console.error('Making the bundled charts…');
+      const { practicePack, coastlinePack } = await import('./packs');
+      writeFileSync(PRACTICE_PACK, practicePack());
+      writeFileSync(COASTLINE_PACK, coastlinePack());
+      await (await import('./tideStations')).writeTideStations();
+      await (await import('./sounds')).writeSounds();
+    },
+  );
 }

@@ -18,6 +18,9 @@ export const detailTiles: TileMaker = {
     const kept = features.filter(({ cls }) => !DRAWN_ONLY.has(cls));
     if (id.z < BLOCK_ZOOM || (id.z < MAX_DETAIL_ZOOM && vertexCount(kept) > MAX_VERTICES)) return { leaf: false };
     const extent = 2 ** (GRID_BITS - id.z);
-    return { bytes: encodeVectorTile(toTileUnits(cutToBox(kept, tileBox(id, MARGIN)), id, extent), extent), leaf: true };
+    return {
+      bytes: encodeVectorTile(toTileUnits(cutToBox(kept, tileBox(id, MARGIN)), id, extent), extent),
+      leaf: true,
+    };
   },
 };

@@ -24,13 +24,20 @@ export function boxesTouch(a: GridBox, b: GridBox): boolean {
 }
 
 export function boxHolds(outer: GridBox, inner: GridBox): boolean {
-  return outer.left <= inner.left && outer.right >= inner.right && outer.top <= inner.top && outer.bottom >= inner.bottom;
+  return (
+    outer.left <= inner.left && outer.right >= inner.right && outer.top <= inner.top && outer.bottom >= inner.bottom
+  );
 }
 
 /** `margin` is a share of the tile's side. */
 export function tileBox({ z, x, y }: TileId, margin = 0): GridBox {
   const side = GRID_SIZE / 2 ** z;
-  return { left: (x - margin) * side, top: (y - margin) * side, right: (x + 1 + margin) * side, bottom: (y + 1 + margin) * side };
+  return {
+    left: (x - margin) * side,
+    top: (y - margin) * side,
+    right: (x + 1 + margin) * side,
+    bottom: (y + 1 + margin) * side,
+  };
 }
 
 /** The feature with other paths, or nothing when none is left. */
@@ -66,10 +73,14 @@ export function orderedRings(rings: GridPoint[][]): GridPoint[][] {
   const tree = new PolyTree64();
   clipper.addSubject(rings);
   clipper.execute(ClipType.Union, FillRule.Positive, tree);
-  const childrenOf = (node: PolyPath64): PolyPath64[] => Array.from({ length: node.count }, (_, index) => node.child(index));
+  const childrenOf = (node: PolyPath64): PolyPath64[] =>
+    Array.from({ length: node.count }, (_, index) => node.child(index));
   const withHoles = (outer: PolyPath64): GridPoint[][] => {
     const holes = childrenOf(outer);
-    return [...[outer, ...holes].map((node) => node.poly as GridPoint[]), ...holes.flatMap(childrenOf).flatMap(withHoles)];
+    return [
+      ...[outer, ...holes].map((node) => node.poly as GridPoint[]),
+      ...holes.flatMap(childrenOf).flatMap(withHoles),
+    ];
   };
   return childrenOf(tree).flatMap(withHoles);
 }

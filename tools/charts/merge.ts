@@ -13,7 +13,9 @@ export function coverageOf(cell: Cell): GridPoint[][] {
 }
 
 function isInside(point: GridPoint, rings: GridPoint[][]): boolean {
-  return rings.filter((ring) => Clipper.pointInPolygon(point, ring) !== PointInPolygonResult.IsOutside).length % 2 === 1;
+  return (
+    rings.filter((ring) => Clipper.pointInPolygon(point, ring) !== PointInPolygonResult.IsOutside).length % 2 === 1
+  );
 }
 
 function subtract(feature: Feature, taken: GridPoint[][]): GridPoint[][] {
@@ -28,7 +30,9 @@ function subtract(feature: Feature, taken: GridPoint[][]): GridPoint[][] {
 
 /** The cell's features, less whatever lies in `taken`: the coverage of the cells that outrank it. */
 export function governedFeatures(cell: Cell, taken: GridPoint[][]): Feature[] {
-  const edgeBoxes = taken.flatMap((ring) => ring.map((point, index) => boxOf([[point, ring[(index + 1) % ring.length]]])));
+  const edgeBoxes = taken.flatMap((ring) =>
+    ring.map((point, index) => boxOf([[point, ring[(index + 1) % ring.length]]])),
+  );
   return cell.features.flatMap((feature) => {
     const mayCross = feature.type !== 'point' && edgeBoxes.some((edge) => boxesTouch(edge, feature.box));
     if (mayCross) return reshaped(feature, subtract(feature, taken));

@@ -7,7 +7,8 @@ import { createChartSet, listChartFiles, type ChartSet, type ReadPath } from '..
 import { CATALOG_PATH } from '../../src/lib/chart/format';
 
 export function assertChartDir(dir: string): void {
-  if (!existsSync(join(dir, CATALOG_PATH))) throw new InputError(`${dir}: holds no built charts. Make them with "marine charts build".`);
+  if (!existsSync(join(dir, CATALOG_PATH)))
+    throw new InputError(`${dir}: holds no built charts. Make them with "marine charts build".`);
 }
 
 export async function openChartDir(dir: string): Promise<ChartSet> {

@@ -15,14 +15,22 @@ import { COASTLINE_PACK, generateAssets } from '../assets/generate';
 
 export type RenderRequest = { at: LatLon; zoom: number; theme: ThemeName; width: number; height: number };
 
-const font = (name: string): Uint8Array => readFileSync(require.resolve(`@expo-google-fonts/fira-sans-condensed/${name}/FiraSansCondensed_${name}.ttf`));
+const font = (name: string): Uint8Array =>
+  readFileSync(require.resolve(`@expo-google-fonts/fira-sans-condensed/${name}/FiraSansCondensed_${name}.ttf`));
 
 export async function createNodePaintKit(): Promise<PaintKit> {
   const skia = JsiSkApi(await initCanvasKit()) as unknown as SkiaApi;
-  return createPaintKit(skia, { regular: font('400Regular'), italic: font('400Regular_Italic'), bold: font('600SemiBold') });
+  return createPaintKit(skia, {
+    regular: font('400Regular'),
+    italic: font('400Regular_Italic'),
+    bold: font('600SemiBold'),
+  });
 }
 
-export async function renderChartPng(charts: ChartSet, { at, zoom, theme, width, height }: RenderRequest): Promise<Uint8Array> {
+export async function renderChartPng(
+  charts: ChartSet,
+  { at, zoom, theme, width, height }: RenderRequest,
+): Promise<Uint8Array> {
   await generateAssets();
   const kit = await createNodePaintKit();
   const view = { ...toWorld(at), zoom, bearingDeg: 0, widthDp: width, heightDp: height };

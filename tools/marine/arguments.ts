@@ -15,7 +15,8 @@ export const portArgument = numberBetween(0, 65535);
 export function positionArgument(text: string): LatLon {
   const parts = text.split(',').map((part) => (part.trim() === '' ? NaN : Number(part)));
   const position = { lat: parts[0], lon: parts[1] };
-  if (parts.length !== 2 || !isValidPosition(position)) throw new InvalidArgumentError('Give LAT,LON in decimal degrees, such as 42.35,-70.95.');
+  if (parts.length !== 2 || !isValidPosition(position))
+    throw new InvalidArgumentError('Give LAT,LON in decimal degrees, such as 42.35,-70.95.');
   return position;
 }
 

@@ -8,7 +8,10 @@ import { timeArgument } from './arguments';
 import { positionLineSchema, printJson, readJsonLines } from './io';
 import { readRouteFile } from './routeFile';
 
-const measurement = z.number().nullish().transform((value) => (typeof value === 'number' && value >= 0 ? value : null));
+const measurement = z
+  .number()
+  .nullish()
+  .transform((value) => (typeof value === 'number' && value >= 0 ? value : null));
 const fixLineSchema = positionLineSchema.extend({
   t: z.string().transform(timeArgument),
   sogKn: measurement,
@@ -18,7 +21,10 @@ const fixLineSchema = positionLineSchema.extend({
 
 export async function guide(file: string): Promise<void> {
   const { name, points } = await readRouteFile(file);
-  let session = beginSession({ id: 'guide', kind: 'route', routeId: null, name, waypoints: points, startedAtMs: 0 }, null);
+  let session = beginSession(
+    { id: 'guide', kind: 'route', routeId: null, name, waypoints: points, startedAtMs: 0 },
+    null,
+  );
   let ownShip: OwnShip | null = null;
   for await (const { t, ...measured } of readJsonLines(fixLineSchema)) {
     const fix = { ...measured, timeMs: t, simulated: false };

@@ -26,7 +26,10 @@ export async function* readJsonLines<Line>(schema: z.ZodType<Line>): AsyncGenera
     try {
       line = schema.parse(JSON.parse(text.trim()));
     } catch (error) {
-      const cause = error instanceof z.ZodError ? error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`).join('; ') : messageOf(error);
+      const cause =
+        error instanceof z.ZodError
+          ? error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`).join('; ')
+          : messageOf(error);
       throw new InputError(`input line ${lineNumber}: ${cause}`);
     }
     yield line;

@@ -15,7 +15,9 @@ import { addTidesVerb } from './verbs/tides';
 const EXIT_BAD_INPUT = 2;
 
 // Each verb imports its code when it runs, so that no verb waits for another's libraries.
-const marine = new Command('marine').description("Publish charts, and run the app's logic from outside.").exitOverride();
+const marine = new Command('marine')
+  .description("Publish charts, and run the app's logic from outside.")
+  .exitOverride();
 addStartVerb(marine);
 const charts = marine.command('charts').description('build, serve and read chart files');
 addPublishingVerbs(charts);

@@ -49,7 +49,8 @@ export function filePath(hash: string): string {
 
 export function parseCatalog(bytes: Uint8Array): Catalog {
   const json = JSON.parse(strFromU8(bytes));
-  if (json?.format > CHART_FORMAT_VERSION) throw new InputError('These charts are in a newer format. Update the app to use them.');
+  if (json?.format > CHART_FORMAT_VERSION)
+    throw new InputError('These charts are in a newer format. Update the app to use them.');
   return catalogSchema.parse(json);
 }
 

@@ -22,7 +22,13 @@ export const SEAM_M = 0.5;
 function leastDepthM(features: readonly TileFeature[]): number | null {
   let leastM = Infinity;
   for (const { cls, attributes } of features) {
-    const key = DEPTH_AREAS.has(cls) ? 'DRVAL1' : cls === 'SOUNDG' ? 'DEPTH' : SUBMERGED_DANGERS.has(cls) ? 'VALSOU' : null;
+    const key = DEPTH_AREAS.has(cls)
+      ? 'DRVAL1'
+      : cls === 'SOUNDG'
+        ? 'DEPTH'
+        : SUBMERGED_DANGERS.has(cls)
+          ? 'VALSOU'
+          : null;
     if (!key) continue;
     const depthM = attributes[key];
     if (typeof depthM === 'number') leastM = Math.min(leastM, depthM);
@@ -52,7 +58,8 @@ export async function inspectPosition(charts: ChartSet, position: LatLon): Promi
   const here = tile.features.filter((feature) =>
     feature.type === 'area' ? ringsContain(feature.paths, x, y) : isWithin(feature, POINT_REACH_M),
   );
-  if (!here.some(isGround)) here.push(...tile.features.filter((feature) => isGround(feature) && isWithin(feature, SEAM_M / 2)));
+  if (!here.some(isGround))
+    here.push(...tile.features.filter((feature) => isGround(feature) && isWithin(feature, SEAM_M / 2)));
 
   const ground = here.filter(isGround);
   const isWater = ground.some(({ cls }) => DEPTH_AREAS.has(cls)) && !ground.some(({ cls }) => cls === 'LNDARE');

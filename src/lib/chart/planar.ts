@@ -7,7 +7,8 @@ export function ringsContain(rings: readonly number[][], x: number, y: number): 
     for (let index = 0, previous = ring.length - 2; index < ring.length; previous = index, index += 2) {
       const y1 = ring[previous + 1];
       const y2 = ring[index + 1];
-      if (y1 > y !== y2 > y && x < ring[previous] + ((y - y1) / (y2 - y1)) * (ring[index] - ring[previous])) inside = !inside;
+      if (y1 > y !== y2 > y && x < ring[previous] + ((y - y1) / (y2 - y1)) * (ring[index] - ring[previous]))
+        inside = !inside;
     }
   }
   return inside;
@@ -28,7 +29,10 @@ export function distanceToPaths(paths: readonly number[][], closed: boolean, x: 
   let least = Infinity;
   for (const path of paths) {
     for (let index = 0, previous = closed ? path.length - 2 : 0; index < path.length; previous = index, index += 2) {
-      least = Math.min(least, squaredDistanceToSegment(x, y, path[previous], path[previous + 1], path[index], path[index + 1]));
+      least = Math.min(
+        least,
+        squaredDistanceToSegment(x, y, path[previous], path[previous + 1], path[index], path[index + 1]),
+      );
     }
   }
   return Math.sqrt(least);

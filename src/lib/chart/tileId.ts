@@ -14,7 +14,11 @@ export function parseTileKey(key: string): TileId {
 
 export function tileAt(point: WorldPoint, z: number): TileId {
   const count = 2 ** z;
-  return { z, x: Math.floor((point.x - Math.floor(point.x)) * count), y: Math.min(count - 1, Math.floor(point.y * count)) };
+  return {
+    z,
+    x: Math.floor((point.x - Math.floor(point.x)) * count),
+    y: Math.min(count - 1, Math.floor(point.y * count)),
+  };
 }
 
 export function ancestorTile(tile: TileId, z: number): TileId {

@@ -64,11 +64,18 @@ function readLayerField(tag: number, layer: RawLayer, pbf: PbfReader): void {
 
 function readTileField(tag: number, tile: VectorTile, pbf: PbfReader): void {
   if (tag !== 3) return;
-  const layer = pbf.readMessage<RawLayer>(readLayerField, { name: '', extent: 4096, keys: [], values: [], features: [] });
+  const layer = pbf.readMessage<RawLayer>(readLayerField, {
+    name: '',
+    extent: 4096,
+    keys: [],
+    values: [],
+    features: [],
+  });
   tile.extent = layer.extent;
   for (const { type, tags, paths } of layer.features) {
     const attributes: Attributes = {};
-    for (let index = 0; index < tags.length; index += 2) attributes[layer.keys[tags[index]]] = layer.values[tags[index + 1]];
+    for (let index = 0; index < tags.length; index += 2)
+      attributes[layer.keys[tags[index]]] = layer.values[tags[index + 1]];
     tile.features.push({ cls: layer.name, type: GEOMETRY_TYPES[type - 1], attributes, paths });
   }
 }

@@ -12,7 +12,10 @@ export function toWorld({ lat, lon }: LatLon): WorldPoint {
 }
 
 export function fromWorld({ x, y }: WorldPoint): LatLon {
-  return { lat: Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS_PER_DEGREE, lon: wrapSignedDeg((x - 0.5) * 360) };
+  return {
+    lat: Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS_PER_DEGREE,
+    lon: wrapSignedDeg((x - 0.5) * 360),
+  };
 }
 
 /** The copy of `x`, among those a whole world apart, that lies nearest to `nearX`. */

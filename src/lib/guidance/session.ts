@@ -57,7 +57,8 @@ export function stepSession(current: NavSession, boat: LatLon): GuidanceStep {
   if (!isClose && alongNm < legNm) return { session, events: [] };
 
   const missedByNm = isClose ? 0 : Math.abs(acrossNm);
-  if (index === session.waypoints.length - 1) return { session: { ...session, state: 'arrived' }, events: [{ type: 'arrived', index, missedByNm }] };
+  if (index === session.waypoints.length - 1)
+    return { session: { ...session, state: 'arrived' }, events: [{ type: 'arrived', index, missedByNm }] };
   return {
     session: { ...session, activeIndex: index + 1, legStart: positionOf(waypoint), legStartsAtBoat: false },
     events: [{ type: 'reached', index, missedByNm }],

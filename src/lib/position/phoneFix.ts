@@ -4,7 +4,13 @@ import type { Fix } from './fix';
 /** A position as expo-location and browsers give it. */
 export type PhonePosition = {
   timestamp: number;
-  coords: { latitude: number; longitude: number; speed: number | null; heading: number | null; accuracy: number | null };
+  coords: {
+    latitude: number;
+    longitude: number;
+    speed: number | null;
+    heading: number | null;
+    accuracy: number | null;
+  };
 };
 
 const KNOTS_PER_METRE_PER_SECOND = 3600 / METRES_PER_NM;

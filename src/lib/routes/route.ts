@@ -9,7 +9,14 @@ export const MAX_ROUTE_NAME_LENGTH = 60;
 export const waypointSchema = latLonSchema.extend({ name: z.string() });
 export type Waypoint = z.infer<typeof waypointSchema>;
 
-export type Route = { id: string; name: string; createdAtMs: number; updatedAtMs: number; totalNm: number; waypoints: Waypoint[] };
+export type Route = {
+  id: string;
+  name: string;
+  createdAtMs: number;
+  updatedAtMs: number;
+  totalNm: number;
+  waypoints: Waypoint[];
+};
 export type Leg = { distanceNm: number; trueBearingDeg: number };
 
 export function legBetween(from: LatLon, to: LatLon): Leg {

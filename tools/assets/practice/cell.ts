@@ -4,7 +4,12 @@ import { EXTENT, groundFeatures } from './ground';
 import { MARK_FEATURES } from './marks';
 import { area } from './sketch';
 
-const source = { id: 'practice', name: 'Practice chart', notice: 'The Tern Islands are invented. They are for practice only.', hasDepths: true };
+const source = {
+  id: 'practice',
+  name: 'Practice chart',
+  notice: 'The Tern Islands are invented. They are for practice only.',
+  hasDepths: true,
+};
 
 export function practiceCell(): Cell {
   return cellFromGeoJson({ name: 'PRACTICE', source, band: 5, issued: '20270101', scale: 30000 }, [

@@ -22,13 +22,25 @@ export function line(cls: string, spots: Spot[], attributes: Attributes = {}): S
 
 /** The outer ring, then its holes. */
 export function area(cls: string, rings: Spot[][], attributes: Attributes = {}): SourceFeature {
-  return { cls, attributes, geometry: { type: 'Polygon', coordinates: rings.map((ring) => [...ring, ring[0]].map(toLonLat)) } };
+  return {
+    cls,
+    attributes,
+    geometry: { type: 'Polygon', coordinates: rings.map((ring) => [...ring, ring[0]].map(toLonLat)) },
+  };
 }
 
 export function rectangle(west: number, south: number, east: number, north: number): Spot[] {
-  return [[west, south], [east, south], [east, north], [west, north]];
+  return [
+    [west, south],
+    [east, south],
+    [east, north],
+    [west, north],
+  ];
 }
 
 export function circle([east, north]: Spot, radiusNm: number): Spot[] {
-  return Array.from({ length: 20 }, (_, step) => [east + radiusNm * Math.cos((step * Math.PI) / 10), north + radiusNm * Math.sin((step * Math.PI) / 10)]);
+  return Array.from({ length: 20 }, (_, step) => [
+    east + radiusNm * Math.cos((step * Math.PI) / 10),
+    north + radiusNm * Math.sin((step * Math.PI) / 10),
+  ]);
 }

@@ -22,7 +22,8 @@ function simplified(feature: Feature, tolerance: number): Feature[] {
   if (feature.type === 'point') return [feature];
   const paths = feature.paths.map((path) => Clipper.ramerDouglasPeucker(path, tolerance));
   // An islet too small for its outline stays as a dot.
-  if (feature.cls === 'LNDARE' && paths.every((path) => path.length < 3)) return reshaped({ ...feature, type: 'point' }, [[paths[0][0]]]);
+  if (feature.cls === 'LNDARE' && paths.every((path) => path.length < 3))
+    return reshaped({ ...feature, type: 'point' }, [[paths[0][0]]]);
   return reshaped(feature, paths);
 }
 
@@ -30,7 +31,9 @@ export function encodeDisplayTile({ id, features }: TileContent, isLeaf: boolean
   const unitsPerDp = GRID_SIZE / 2 ** id.z / TILE_DP;
   const thinned = isLeaf ? features : thinSoundings(features, SOUNDING_SPACING_DP * unitsPerDp);
   const drawn = cutToBox(thinned, tileBox(id, MARGIN))
-    .filter(({ type, box }) => isLeaf || type !== 'line' || box.right - box.left + box.bottom - box.top > 3 * unitsPerDp)
+    .filter(
+      ({ type, box }) => isLeaf || type !== 'line' || box.right - box.left + box.bottom - box.top > 3 * unitsPerDp,
+    )
     .flatMap((feature) => simplified(feature, (isLeaf ? 0.1 : 0.35) * unitsPerDp))
     .map((feature) => ({ ...feature, attributes: { ...feature.attributes, ...UNDRAWN_ATTRIBUTES } }));
   return encodeVectorTile(toTileUnits(drawn, id, EXTENT), EXTENT);
@@ -41,7 +44,9 @@ export const displayTiles: TileMaker = {
   kind: 'display',
   make(tile) {
     if (tile.id.z < MIN_ZOOM) return { leaf: false };
-    const scales = tile.features.filter(({ cls }) => cls === 'M_COVR').map(({ attributes }) => Number(attributes.scale));
+    const scales = tile.features
+      .filter(({ cls }) => cls === 'M_COVR')
+      .map(({ attributes }) => Number(attributes.scale));
     const leaf = tile.id.z >= clamp(Math.floor(Math.log2(SCALE_AT_ZOOM_0 / Math.min(...scales))), BLOCK_ZOOM, MAX_ZOOM);
     return { bytes: encodeDisplayTile(tile, leaf), leaf };
   },

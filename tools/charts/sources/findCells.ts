@@ -7,7 +7,9 @@ import { InputError } from '../../../src/lib/basics/inputError';
 export function findCellFiles(source: string): string[] {
   const stats = statSync(source, { throwIfNoEntry: false });
   if (!stats) throw new InputError(`${source}: no such file or folder`);
-  const paths = stats.isDirectory() ? readdirSync(source, { recursive: true, encoding: 'utf8' }).map((name) => join(source, name)) : [source];
+  const paths = stats.isDirectory()
+    ? readdirSync(source, { recursive: true, encoding: 'utf8' }).map((name) => join(source, name))
+    : [source];
   const cells = paths.filter((path) => path.endsWith('.000')).map((path) => resolve(path));
   if (cells.length === 0) throw new InputError(`${source}: holds no S-57 cell (.000)`);
   return cells.sort();

@@ -13,7 +13,8 @@ function toGrid([lon, lat]: Position): GridPoint {
   return { x: Math.round(x * GRID_SIZE), y: Math.round(y * GRID_SIZE) };
 }
 
-const toRings = (polygon: Position[][]): GridPoint[][] => polygon.map((ring, index) => wound(ring.slice(0, -1).map(toGrid), index === 0));
+const toRings = (polygon: Position[][]): GridPoint[][] =>
+  polygon.map((ring, index) => wound(ring.slice(0, -1).map(toGrid), index === 0));
 
 function shapesOf(geometry: Geometry): [GeometryType, GridPoint[][]][] {
   switch (geometry.type) {

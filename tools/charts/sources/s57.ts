@@ -56,7 +56,10 @@ async function readRows(path: string): Promise<Row[]> {
     const output = await gdal.ogr2ogr(dataset, ['-f', 'GeoJSONSeq'], 'cell');
     const text = Buffer.from(await gdal.getFileBytes(output)).toString();
     (gdal as unknown as { Module: { FS: { unlink: (path: string) => void } } }).Module.FS.unlink(output.local);
-    return text.trimEnd().split('\n').map((line) => JSON.parse(line));
+    return text
+      .trimEnd()
+      .split('\n')
+      .map((line) => JSON.parse(line));
   } finally {
     await gdal.close(dataset);
   }
@@ -83,6 +86,7 @@ export async function readS57Cell(path: string): Promise<Cell> {
       return cls && row.geometry ? [{ cls, attributes: attributesOf(row), geometry: row.geometry }] : [];
     }),
   );
-  if (!cell.features.some(({ cls }) => cls === 'M_COVR')) throw new InputError(`${path}: the cell is damaged (it has no coverage)`);
+  if (!cell.features.some(({ cls }) => cls === 'M_COVR'))
+    throw new InputError(`${path}: the cell is damaged (it has no coverage)`);
   return cell;
 }

@@ -17,7 +17,8 @@ export function addChartReadingVerbs(charts: Command): void {
       const { openChartDir } = await import('../../charts/openChartDir');
       const { positionLineSchema, printJson, readJsonLines } = await import('../io');
       const chartSet = await openChartDir(dir);
-      for await (const position of readJsonLines(positionLineSchema)) printJson(await inspectPosition(chartSet, position));
+      for await (const position of readJsonLines(positionLineSchema))
+        printJson(await inspectPosition(chartSet, position));
     });
 
   charts

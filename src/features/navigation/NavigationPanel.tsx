@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+
+import { t } from '../../i18n/text';
+import { readGuidance } from '../../lib/guidance/readout';
+import { skipWaypoint, stopNavigation, useNavSession, waypointName } from '../../store/navigationStore';
+import { useFormatter } from '../../store/settingsStore';
+import { Button } from '../../ui/Button';
+import { Column, Row } from '../../ui/Layout';
+import { Text } from '../../ui/Text';
+import { DockPanel } from '../chart/DockPanel';
+import { useLiveShip } from '../position/useLiveShip';
+import { Slot } from '../slots/Slot';
+
+export function NavigationPanel(): ReactElement | null {
+  const format = useFormatter();
+  const session = useNavSession((state) => state.session);
+  const { live } = useLiveShip();
+  if (!session || session.state === 'stopped') return null;
+  const { waypoints, activeIndex, state } = session;
+  const name = waypointName(waypoints, activeIndex);
+  const guidance = live && readGuidance(session, live.fix);
+  const steer =
+    guidance && Math.abs(guidance.offTrackNm) >= 0.005
+      ? t(guidance.offTrackNm > 0 ? 'navigation.steerLeft' : 'navigation.steerRight')
+      : '';
+  return (
+    <DockPanel testID={`nav.panel.${state}`}>
+      <Row>
+        <Column gap="xs" grow>
+          <Text kind="strong" testID="nav.leg">
+            {state === 'arrived'
+              ? t('navigation.arrived', { name })
+              : t('navigation.leg', { name, number: activeIndex + 1, count: waypoints.length })}
+          </Text>
+          {state === 'active' && (
+            <Text kind="caption" colour="quietText" testID="nav.xte">
+              {`${t('navigation.xte')} ${format.distance(guidance && Math.abs(guidance.offTrackNm)).text} ${steer}`}
+            </Text>
+          )}
+        </Column>
+        {activeIndex < waypoints.length - 1 && (
+          <Button look="outlined" label={t('navigation.skip')} testID="nav.skip" onPress={() => void skipWaypoint()} />
+        )}
+        <Button
+          look="outlined"
+          label={t(state === 'arrived' ? 'common.close' : 'navigation.stop')}
+          testID="nav.stop"
+          onPress={() => void stopNavigation()}
+        />
+      </Row>
+      {state === 'active' && <Slot slot="navigationRows" />}
+    </DockPanel>
+  );
+}

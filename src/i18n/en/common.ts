@@ -1,0 +1,38 @@
+export const common = {
+  common: {
+    cancel: 'Cancel',
+    close: 'Close',
+    dismiss: 'Dismiss',
+    ok: 'OK',
+    save: 'Save',
+    delete: 'Delete',
+    retry: 'Try again',
+    undo: 'Undo',
+    back: 'Back',
+    saveFailed: 'Could not save: %{cause}',
+  },
+  tabs: { chart: 'Chart', routes: 'Routes', conditions: 'Conditions', offline: 'Offline', more: 'More' },
+  startUp: {
+    failedTitle: 'Your data could not be opened',
+    failedBody: 'Nothing was deleted. %{cause}',
+    partFailed: 'Part of the app did not start: %{cause}',
+    screenFailedTitle: 'This screen ran into an error',
+    screenFailedBody: 'Navigation and alarms are still running.',
+  },
+  safety: {
+    title: 'An aid, not an official chart',
+    body: 'This app helps you plan and stay aware. It is not an official chart or a certified plotter.\n\nIts depths, positions and forecasts may be wrong or out of date, and a phone can fail.\n\nKeep a lookout and carry official charts. You stay responsible for the boat and everyone on it.',
+    accept: 'I understand',
+  },
+  firstRun: {
+    step: 'Step %{step} of %{steps}',
+    locationTitle: 'See your boat on the chart',
+    locationBody: 'Your position gives speed, course, ETA and alarms. It stays on this phone unless you share it.',
+    allowLocation: 'Allow location',
+    notNow: 'Not now',
+    chartTitle: 'Choose a chart',
+    chartBody: 'Charts are kept on this phone, so they work with no signal. The practice chart is always there.',
+    practice: 'Try a practice passage',
+    openChart: 'Go to the chart',
+  },
+};

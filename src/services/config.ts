@@ -1,0 +1,21 @@
+import Constants from 'expo-constants';
+
+/** What app.config.ts took from the environment at build time. An empty string is "not set". */
+export type Config = {
+  chartUrl: string;
+  hasGoogleKey: boolean;
+  forecastUrl: string;
+  marineUrl: string;
+  weatherKey: string;
+};
+
+export function buildConfig(): Config {
+  return {
+    chartUrl: '',
+    hasGoogleKey: false,
+    forecastUrl: '',
+    marineUrl: '',
+    weatherKey: '',
+    ...Constants.expoConfig?.extra,
+  };
+}

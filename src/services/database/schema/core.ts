@@ -1,0 +1,14 @@
+export const CORE_SCHEMA = `
+  CREATE TABLE documents (key TEXT PRIMARY KEY, json TEXT NOT NULL);
+  CREATE TABLE routes (
+    id TEXT PRIMARY KEY, name TEXT NOT NULL, createdAtMs INTEGER NOT NULL, updatedAtMs INTEGER NOT NULL, totalNm REAL NOT NULL
+  );
+  CREATE TABLE waypoints (
+    routeId TEXT NOT NULL REFERENCES routes ON DELETE CASCADE, position INTEGER NOT NULL,
+    name TEXT NOT NULL, lat REAL NOT NULL, lon REAL NOT NULL, PRIMARY KEY (routeId, position)
+  ) WITHOUT ROWID;
+  CREATE TABLE places (
+    id TEXT PRIMARY KEY, name TEXT NOT NULL, lat REAL NOT NULL, lon REAL NOT NULL,
+    category TEXT NOT NULL, note TEXT NOT NULL, createdAtMs INTEGER NOT NULL
+  );
+`;

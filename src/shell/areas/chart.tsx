@@ -1,0 +1,8 @@
+import { MeasureAction, MeasureBanner } from '../../features/chart/Measure';
+import { loadBundledCharts } from '../../store/chartStore';
+import type { Area } from '../area';
+
+export const chart: Area = {
+  start: loadBundledCharts,
+  slots: { pointActions: MeasureAction, chartBanners: MeasureBanner },
+};

@@ -1,0 +1,5 @@
+import { files } from '../../services/files/files';
+import { loadRegions } from '../../store/regionStore';
+import type { Area } from '../area';
+
+export const offline: Area = { start: loadRegions, wipe: () => files().remove('charts') };

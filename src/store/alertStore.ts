@@ -1,0 +1,43 @@
+import { create } from 'zustand';
+
+import { t } from '../i18n/text';
+import { messageOf } from '../lib/basics/inputError';
+
+export type AlertAction = { label: string; run: () => void };
+
+/**
+ * A `notice` chimes once and leaves by itself. A `warning` sounds once and stays until acknowledged.
+ * An `alarm` repeats until acknowledged. A `fault` stays, and is silent.
+ */
+export type AlertLevel = 'notice' | 'warning' | 'alarm' | 'fault';
+
+export type Alert = {
+  /** Raising an id again replaces the alert and sounds it again. */
+  id: string;
+  level: AlertLevel;
+  message: string;
+  action?: AlertAction;
+  onAcknowledge?: () => void;
+};
+
+export const useAlerts = create<{ alerts: Alert[] }>(() => ({ alerts: [] }));
+
+export function raiseAlert(alert: Alert): void {
+  useAlerts.setState(({ alerts }) => ({ alerts: [alert, ...alerts.filter(({ id }) => id !== alert.id)] }));
+}
+
+/** Takes an alert away because its cause is gone. */
+export function clearAlert(id: string): void {
+  const { alerts } = useAlerts.getState();
+  if (alerts.some((alert) => alert.id === id))
+    useAlerts.setState({ alerts: alerts.filter((alert) => alert.id !== id) });
+}
+
+export function acknowledgeAlert(alert: Alert): void {
+  clearAlert(alert.id);
+  alert.onAcknowledge?.();
+}
+
+export function reportSaveFailure(error: unknown): void {
+  raiseAlert({ id: 'saveFailed', level: 'fault', message: t('common.saveFailed', { cause: messageOf(error) }) });
+}

@@ -1,0 +1,4 @@
+import { boatProfileSchema } from '../lib/boat/boatProfile';
+import { createSavedStore } from './savedStore';
+
+export const useBoat = createSavedStore('boat', boatProfileSchema);
