@@ -39,7 +39,6 @@ async function planAndSail(app: App) {
   for (const [index, point] of points.entries()) {
     await app.fix({ ...point, sogKn: 5, cogDeg: 90 });
     await expect(app.get('nav.leg')).toContainText(index < 2 ? `${index + 2} of 3` : 'Arrived');
-    await app.page.screenshot({ path: `/tmp/shot-${point.lat.toFixed()}-${index}.png` });
   }
   await expect(app.get('nav.panel.arrived')).toBeVisible();
 }
@@ -106,7 +105,6 @@ test('with location refused, the chart works and a banner says why the boat is m
   await expect(app.get('chart.locationOff')).toBeVisible();
   await app.drag([await app.onMap(-20, 0), await app.onMap(-80, 0)], [await app.onMap(20, 0), await app.onMap(80, 0)]);
   await app.drag([await app.onMap(0, 0), await app.onMap(100, 60)]);
-  await app.page.screenshot({ path: `/tmp/shot-pinch.png` });
 });
 
 test('the practice boat sails its passage to the end', async ({ app }) => {
@@ -115,5 +113,4 @@ test('the practice boat sails its passage to the end', async ({ app }) => {
   await app.tap('firstRun.practice');
   await expect(app.get('practice.banner')).toBeVisible();
   await expect(app.get('chart.sog.value')).toHaveText('6.0');
-  await app.page.screenshot({ path: `/tmp/shot-practice.png` });
 });

@@ -5,10 +5,9 @@ import type { ComponentType, ReactElement } from 'react';
 import type { Pages } from '../features/routing/pages';
 import { t } from '../i18n/text';
 import { ChartScreen } from '../screens/chart/ChartScreen';
-import { MoreScreen } from '../screens/logbook/MoreScreen';
+import { MoreScreen } from '../screens/MoreScreen';
 import { OfflineScreen } from '../screens/offline/OfflineScreen';
 import { RoutesScreen } from '../screens/routes/RoutesScreen';
-import { ConditionsScreen } from '../screens/weather/ConditionsScreen';
 import { ErrorBoundary } from '../ui/ErrorBoundary';
 import { PageHeader } from './PageHeader';
 import { TabBar } from './TabBar';
@@ -27,7 +26,6 @@ function Tabs(): ReactElement {
     >
       <Tab.Screen name="Chart" component={ChartScreen} />
       <Tab.Screen name="Routes" component={RoutesScreen} />
-      <Tab.Screen name="Conditions" component={ConditionsScreen} />
       <Tab.Screen name="Offline" component={OfflineScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>

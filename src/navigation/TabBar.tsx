@@ -12,7 +12,6 @@ import { Touchable } from '../ui/Touchable';
 const TABS: Record<TabName, { icon: IconName; title: TextKey }> = {
   Chart: { icon: 'map', title: 'tabs.chart' },
   Routes: { icon: 'route', title: 'tabs.routes' },
-  Conditions: { icon: 'air', title: 'tabs.conditions' },
   Offline: { icon: 'download', title: 'tabs.offline' },
   More: { icon: 'menu', title: 'tabs.more' },
 };

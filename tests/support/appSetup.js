@@ -9,3 +9,4 @@ jest.mock('expo-crypto', () => {
     digest: async (_algorithm, bytes) => Uint8Array.from(createHash('sha256').update(bytes).digest()).buffer,
   };
 });
+jest.mock('@expo/vector-icons/MaterialIcons', () => 'Icon');

@@ -1,4 +1,4 @@
-import initSqlJs from 'sql.js/dist/sql-asm.js';
+import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
 import { database, type SqlDriver } from '../../src/services/database/database';
 import { openDatabase } from '../../src/services/database/migrations';

@@ -17,7 +17,6 @@ export async function generateAssets(): Promise<void> {
       const { practicePack, coastlinePack } = await import('./packs');
       writeFileSync(PRACTICE_PACK, practicePack());
       writeFileSync(COASTLINE_PACK, coastlinePack());
-      await (await import('./tideStations')).writeTideStations();
       await (await import('./sounds')).writeSounds();
     },
   );

@@ -1,16 +1,10 @@
 import { Command, CommanderError } from 'commander';
 
 import { InputError } from '../../src/lib/basics/inputError';
-import { addAisVerb } from './verbs/ais';
 import { addChartReadingVerbs } from './verbs/chartReading';
-import { addFileVerbs } from './verbs/file';
-import { addFishingVerb } from './verbs/fishing';
 import { addGuideVerb } from './verbs/guide';
 import { addPublishingVerbs } from './verbs/publishing';
-import { addRouteVerbs } from './verbs/route';
-import { addSailVerb } from './verbs/sail';
 import { addStartVerb } from './verbs/start';
-import { addTidesVerb } from './verbs/tides';
 
 const EXIT_BAD_INPUT = 2;
 
@@ -23,13 +17,6 @@ const charts = marine.command('charts').description('build, serve and read chart
 addPublishingVerbs(charts);
 addChartReadingVerbs(charts);
 addGuideVerb(marine);
-const route = marine.command('route').description('check and find routes');
-addRouteVerbs(route);
-addSailVerb(route);
-addTidesVerb(marine);
-addFishingVerb(marine);
-addFileVerbs(marine);
-addAisVerb(marine);
 
 // A reader such as `head` may close the pipe early.
 process.stdout.on('error', () => process.exit());

@@ -3,7 +3,7 @@ import type { ComponentType } from 'react';
 
 import type { TextKey } from '../../i18n/text';
 
-export type TabName = 'Chart' | 'Routes' | 'Conditions' | 'Offline' | 'More';
+export type TabName = 'Chart' | 'Routes' | 'Offline' | 'More';
 
 declare global {
   /** Each page's parameters by its name. An area adds its own pages, beside the code that opens them. */

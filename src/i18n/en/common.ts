@@ -11,7 +11,7 @@ export const common = {
     back: 'Back',
     saveFailed: 'Could not save: %{cause}',
   },
-  tabs: { chart: 'Chart', routes: 'Routes', conditions: 'Conditions', offline: 'Offline', more: 'More' },
+  tabs: { chart: 'Chart', routes: 'Routes', offline: 'Offline', more: 'More' },
   startUp: {
     failedTitle: 'Your data could not be opened',
     failedBody: 'Nothing was deleted. %{cause}',

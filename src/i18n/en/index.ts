@@ -1,27 +1,8 @@
-import { common } from './common';
 import { chart } from './chart';
-import { routes } from './routes';
+import { common } from './common';
+import { editor } from './editor';
 import { offline } from './offline';
-import { weather } from './weather';
-import { tides } from './tides';
-import { planning } from './planning';
-import { passage } from './passage';
-import { sailing } from './sailing';
-import { fishing } from './fishing';
-import { logbook } from './logbook';
-import { watch } from './watch';
+import { routes } from './routes';
+import { settings } from './settings';
 
-export const en = {
-  ...common,
-  ...chart,
-  ...routes,
-  ...offline,
-  ...weather,
-  ...tides,
-  ...planning,
-  ...passage,
-  ...sailing,
-  ...fishing,
-  ...logbook,
-  ...watch,
-};
+export const en = { ...common, ...chart, ...routes, ...editor, ...offline, ...settings };

@@ -1,12 +1,9 @@
 import { InputError } from '../../lib/basics/inputError';
 import { createDatabase, type Database, type SqlDriver } from './database';
 import { CORE_SCHEMA } from './schema/core';
-import { FORECAST_SCHEMA } from './schema/forecasts';
-import { REGION_SCHEMA } from './schema/regions';
-import { TRACK_SCHEMA } from './schema/tracks';
 
 /** The database's format version is the number of these that have run. A released one never changes: add another. */
-export const MIGRATIONS: readonly string[] = [CORE_SCHEMA + REGION_SCHEMA + FORECAST_SCHEMA + TRACK_SCHEMA];
+export const MIGRATIONS: readonly string[] = [CORE_SCHEMA];
 
 export async function openDatabase(driver: SqlDriver, migrations = MIGRATIONS): Promise<Database> {
   await driver.exec('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');

@@ -3,7 +3,7 @@ import { gps } from '../../services/gps/gps';
 import { refreshGps, stopGps } from '../../store/gpsStore';
 import type { Area } from '../area';
 
-export const watch: Area = {
+export const position: Area = {
   provideServices: () => gps.provide(deviceGps),
   async start() {
     await refreshGps();

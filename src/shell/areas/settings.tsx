@@ -1,4 +1,4 @@
 import { loadPlaces } from '../../store/placeStore';
 import type { Area } from '../area';
 
-export const logbook: Area = { start: loadPlaces };
+export const settings: Area = { start: loadPlaces };

@@ -1,3 +1,0 @@
-import type { TileMaker } from '../model';
-
-export const planningMakers: TileMaker[] = [];

@@ -1,3 +1,0 @@
-import type { TileMaker } from '../model';
-
-export const searchMakers: TileMaker[] = [];
