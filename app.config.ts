@@ -12,6 +12,9 @@ const config: ExpoConfig = {
   android: { package: 'org.offlinemarine.navigation' },
   web: { output: 'single' },
   plugins: [
+    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false }],
+    // A chart host on the boat's own network speaks plain HTTP.
+    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
     ['react-native-maps', googleKey ? { androidGoogleMapsApiKey: googleKey, iosGoogleMapsApiKey: googleKey } : {}],
     [
       'expo-location',
@@ -21,9 +24,6 @@ const config: ExpoConfig = {
   extra: {
     hasGoogleKey: googleKey !== '',
     chartUrl: env.MARINE_CHART_URL ?? '',
-    forecastUrl: env.MARINE_FORECAST_URL ?? '',
-    marineUrl: env.MARINE_WAVE_URL ?? '',
-    weatherKey: env.MARINE_WEATHER_KEY ?? '',
   },
 };
 

@@ -35,6 +35,8 @@ async function planAndSail(app: App) {
   await app.tap('tab.routes');
   await app.tap('routes.card');
   await app.tap('editor.start');
+  await expect(app.get('join').or(app.get('nav.leg'))).toBeVisible();
+  if (await app.get('join').isVisible()) await app.tap('join.fromStart');
   await expect(app.get('nav.leg')).toContainText('1 of 3');
   for (const [index, point] of points.entries()) {
     await app.fix({ ...point, sogKn: 5, cogDeg: 90 });
@@ -92,6 +94,7 @@ test('acceptance check 5: one tap on MOB saves a place and starts navigation to 
   await expect(app.get('nav.leg')).toContainText('MOB');
   await app.fix({ lat: PRACTICE_ROADS.lat + 0.001, lon: PRACTICE_ROADS.lon });
   await expect(app.get('nav.bearing.value')).toHaveText('180°');
+  await expect(app.get('nav.distance.value')).toHaveText('111');
   await page.reload();
   await expect(app.get('nav.leg')).toContainText('MOB');
 });
@@ -104,7 +107,15 @@ test('with location refused, the chart works and a banner says why the boat is m
   await app.tap('firstRun.openChart');
   await expect(app.get('chart.locationOff')).toBeVisible();
   await app.drag([await app.onMap(-20, 0), await app.onMap(-80, 0)], [await app.onMap(20, 0), await app.onMap(80, 0)]);
+  const positionAtCentre = async () => {
+    await app.longPress(await app.onMap(0, 0));
+    const title = await app.get('point').getAttribute('aria-label');
+    await app.tap('sheet.close');
+    return title;
+  };
+  const before = await positionAtCentre();
   await app.drag([await app.onMap(0, 0), await app.onMap(100, 60)]);
+  expect(await positionAtCentre()).not.toBe(before);
 });
 
 test('the practice boat sails its passage to the end', async ({ app }) => {
@@ -113,4 +124,5 @@ test('the practice boat sails its passage to the end', async ({ app }) => {
   await app.tap('firstRun.practice');
   await expect(app.get('practice.banner')).toBeVisible();
   await expect(app.get('chart.sog.value')).toHaveText('6.0');
+  await expect(app.get('nav.leg')).toHaveText('Arrived at Petrel Cove', { timeout: 150_000 });
 });

@@ -1,21 +1,8 @@
 import Constants from 'expo-constants';
 
 /** What app.config.ts took from the environment at build time. An empty string is "not set". */
-export type Config = {
-  chartUrl: string;
-  hasGoogleKey: boolean;
-  forecastUrl: string;
-  marineUrl: string;
-  weatherKey: string;
-};
+export type Config = { chartUrl: string; hasGoogleKey: boolean };
 
 export function buildConfig(): Config {
-  return {
-    chartUrl: '',
-    hasGoogleKey: false,
-    forecastUrl: '',
-    marineUrl: '',
-    weatherKey: '',
-    ...Constants.expoConfig?.extra,
-  };
+  return { chartUrl: '', hasGoogleKey: false, ...Constants.expoConfig?.extra };
 }

@@ -7,9 +7,9 @@ export type AlertAction = { label: string; run: () => void };
 
 /**
  * A `notice` chimes once and leaves by itself. A `warning` sounds once and stays until acknowledged.
- * An `alarm` repeats until acknowledged. A `fault` stays, and is silent.
+ * A `fault` stays, and is silent.
  */
-export type AlertLevel = 'notice' | 'warning' | 'alarm' | 'fault';
+export type AlertLevel = 'notice' | 'warning' | 'fault';
 
 export type Alert = {
   /** Raising an id again replaces the alert and sounds it again. */
@@ -17,7 +17,6 @@ export type Alert = {
   level: AlertLevel;
   message: string;
   action?: AlertAction;
-  onAcknowledge?: () => void;
 };
 
 export const useAlerts = create<{ alerts: Alert[] }>(() => ({ alerts: [] }));
@@ -26,16 +25,10 @@ export function raiseAlert(alert: Alert): void {
   useAlerts.setState(({ alerts }) => ({ alerts: [alert, ...alerts.filter(({ id }) => id !== alert.id)] }));
 }
 
-/** Takes an alert away because its cause is gone. */
 export function clearAlert(id: string): void {
   const { alerts } = useAlerts.getState();
   if (alerts.some((alert) => alert.id === id))
     useAlerts.setState({ alerts: alerts.filter((alert) => alert.id !== id) });
-}
-
-export function acknowledgeAlert(alert: Alert): void {
-  clearAlert(alert.id);
-  alert.onAcknowledge?.();
 }
 
 export function reportSaveFailure(error: unknown): void {

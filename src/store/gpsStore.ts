@@ -3,13 +3,7 @@ import { create } from 'zustand';
 import { gps, type LocationPermission } from '../services/gps/gps';
 import { handleFix } from './positionStore';
 
-type GpsState = {
-  permission: LocationPermission;
-  /** What needs fixes with the screen off. */
-  holders: string[];
-};
-
-export const useGps = create<GpsState>(() => ({ permission: 'unasked', holders: [] }));
+export const useGps = create<{ permission: LocationPermission }>(() => ({ permission: 'unasked' }));
 
 let watching: Promise<() => void> | null = null;
 
@@ -31,11 +25,4 @@ export async function stopGps(): Promise<void> {
   const stopping = watching;
   watching = null;
   (await stopping)?.();
-}
-
-/** Fixes keep coming with the screen off while anything holds the GPS. */
-export function holdGps(holder: string, held: boolean): void {
-  const { holders } = useGps.getState();
-  if (holders.includes(holder) !== held)
-    useGps.setState({ holders: held ? [...holders, holder] : holders.filter((name) => name !== holder) });
 }

@@ -12,13 +12,13 @@ import {
   type NavSession,
   type NavTarget,
 } from '../lib/guidance/session';
-import { fixQuality } from '../lib/position/fix';
+import { fixQuality, STALE_AFTER_MS } from '../lib/position/fix';
 import type { OwnShip } from '../lib/position/ownShip';
 import type { Route, Waypoint } from '../lib/routes/route';
 import { nowMs } from '../services/clock';
 import { newId } from '../services/ids';
-import { raiseAlert } from './alertStore';
-import { lastFix } from './positionStore';
+import { clearAlert, raiseAlert } from './alertStore';
+import { lastFix, onFix } from './positionStore';
 import { createSavedStore } from './savedStore';
 import { currentFormatter } from './settingsStore';
 
@@ -26,8 +26,8 @@ export const useNavSession = createSavedStore(
   'navigation',
   z.object({
     session: navSessionSchema.nullable().default(null),
-    /** An autopilot must not follow until the skipper agrees: NMEA status is V meanwhile. */
-    steeringHeld: z.boolean().default(false),
+    /** What a man overboard broke off, so that it can be resumed. */
+    interrupted: navSessionSchema.nullable().default(null),
   }),
 );
 
@@ -40,14 +40,21 @@ export function waypointName(waypoints: readonly Waypoint[], index: number): str
 }
 
 /** A leg never starts from a stale position: it waits for the next fix. */
-function boatNow(): LatLon | null {
+export function boatNow(): LatLon | null {
   const fix = lastFix();
   return fixQuality(fix, nowMs()) === 'stale' ? null : fix;
 }
 
+function clearGuidanceAlerts(): void {
+  ['waypoint', 'passedWide', 'fixLost'].forEach(clearAlert);
+}
+
 export function startNavigation(target: Omit<NavTarget, 'id' | 'startedAtMs'>, activeIndex = 0): Promise<void> {
   const session = beginSession({ ...target, id: newId(), startedAtMs: nowMs() }, boatNow(), activeIndex);
-  return useNavSession.save({ session, steeringHeld: target.kind === 'mob' });
+  const before = activeSession();
+  const interrupted = before?.kind === 'mob' ? useNavSession.getState().interrupted : before;
+  clearGuidanceAlerts();
+  return useNavSession.save({ session, interrupted: target.kind === 'mob' ? interrupted : null });
 }
 
 export function navigateRoute({ id, name, waypoints }: Route, activeIndex = 0): Promise<void> {
@@ -66,20 +73,49 @@ export async function skipWaypoint(): Promise<void> {
 
 export async function stopNavigation(): Promise<void> {
   const { session } = useNavSession.getState();
-  if (session) await useNavSession.save({ session: { ...session, state: 'stopped' }, steeringHeld: false });
+  clearGuidanceAlerts();
+  if (session) await useNavSession.save({ session: { ...session, state: 'stopped' }, interrupted: null });
 }
 
-function announce({ type, index, missedByNm }: GuidanceEvent, { waypoints }: NavSession): void {
-  const name = waypointName(waypoints, index);
-  if (missedByNm > WIDE_PASS_NM) {
-    const message = t('navigation.passedWide', { name, distance: currentFormatter().distance(missedByNm).text });
-    raiseAlert({ id: 'passedWide', level: 'warning', message });
-  } else
+export async function resumeInterrupted(): Promise<void> {
+  const { interrupted } = useNavSession.getState();
+  if (interrupted)
+    await useNavSession.save({ session: headFor(interrupted, interrupted.activeIndex, boatNow()), interrupted: null });
+}
+
+function announce({ type, index, missedByNm }: GuidanceEvent, session: NavSession): void {
+  const name = waypointName(session.waypoints, index);
+  if (missedByNm <= WIDE_PASS_NM) {
     raiseAlert({
       id: 'waypoint',
       level: type === 'arrived' ? 'warning' : 'notice',
       message: t(`navigation.${type}`, { name }),
     });
+    return;
+  }
+  // From the boat, since on the old leg the next fix would pass the waypoint again.
+  function undo(): void {
+    clearAlert('passedWide');
+    void useNavSession.save({ session: headFor(session, index, boatNow()) });
+  }
+  const message = t('navigation.passedWide', { name, distance: currentFormatter().distance(missedByNm).text });
+  raiseAlert({ id: 'passedWide', level: 'warning', message, action: { label: t('common.undo'), run: undo } });
+}
+
+/** Warns once when fixes stop during navigation. Returns what ends the watch. */
+export function watchForLostFix(): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const stopListening = onFix(() => {
+    clearAlert('fixLost');
+    clearTimeout(timer);
+    timer = setTimeout(() => {
+      if (activeSession()) raiseAlert({ id: 'fixLost', level: 'warning', message: t('navigation.fixLost') });
+    }, STALE_AFTER_MS);
+  });
+  return () => {
+    stopListening();
+    clearTimeout(timer);
+  };
 }
 
 export async function guideByFix({ fix }: OwnShip): Promise<void> {

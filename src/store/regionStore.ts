@@ -16,7 +16,10 @@ export const useRegions = create<{ fileCount: number; progress: number | null }>
 const readStored: ReadPath = (path) => files().read(`charts/${path}`);
 
 export function chartHostUrl(): string {
-  return buildConfig().chartUrl || (globalThis.location ? `${globalThis.location.origin}/charts/` : '');
+  return (
+    buildConfig().chartUrl.replace(/([^/])$/, '$1/') ||
+    (globalThis.location ? `${globalThis.location.origin}/charts/` : '')
+  );
 }
 
 export const readFromHost: ReadPath = async (path) => {

@@ -13,11 +13,11 @@ export async function generateAssets(): Promise<void> {
     GENERATED_ASSETS_DIR,
     ['tools/assets', 'src/lib/practice', ...CHART_BUILDER_INPUTS],
     async () => {
-      console.error('Making the bundled charts…');
+      console.error('Making the bundled charts and sound…');
       const { practicePack, coastlinePack } = await import('./packs');
       writeFileSync(PRACTICE_PACK, practicePack());
       writeFileSync(COASTLINE_PACK, coastlinePack());
-      await (await import('./sounds')).writeSounds();
+      writeFileSync(join(GENERATED_ASSETS_DIR, 'chime.wav'), (await import('./chime')).chimeWav());
     },
   );
 }

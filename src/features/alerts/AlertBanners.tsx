@@ -1,13 +1,12 @@
 import { useEffect, type ReactElement } from 'react';
 
-import { acknowledgeAlert, clearAlert, useAlerts, type Alert } from '../../store/alertStore';
+import { clearAlert, useAlerts, type Alert } from '../../store/alertStore';
 import { Banner } from '../../ui/Banner';
 
 const NOTICE_SHOWN_MS = 6000;
 const LOOKS = {
   notice: { tone: 'good', icon: 'check-circle' },
   warning: { tone: 'caution', icon: 'notifications-active' },
-  alarm: { tone: 'alarm', icon: 'warning' },
   fault: { tone: 'alarm', icon: 'error-outline' },
 } as const;
 
@@ -23,7 +22,7 @@ function AlertBanner({ alert }: { alert: Alert }): ReactElement {
       {...LOOKS[alert.level]}
       message={alert.message}
       action={alert.action}
-      onDismiss={() => acknowledgeAlert(alert)}
+      onDismiss={() => clearAlert(alert.id)}
     />
   );
 }

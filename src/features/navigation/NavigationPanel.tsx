@@ -1,21 +1,22 @@
 import type { ReactElement } from 'react';
 
 import { t } from '../../i18n/text';
+import { etaMs, isMovingAway } from '../../lib/guidance/eta';
 import { readGuidance } from '../../lib/guidance/readout';
 import { skipWaypoint, stopNavigation, useNavSession, waypointName } from '../../store/navigationStore';
 import { useFormatter } from '../../store/settingsStore';
 import { Button } from '../../ui/Button';
+import { Badge } from '../../ui/Chip';
 import { Column, Row } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
 import { DockPanel } from '../chart/DockPanel';
 import { useLiveShip } from '../position/useLiveShip';
-import { Slot } from '../slots/Slot';
 
 export function NavigationPanel(): ReactElement | null {
   const format = useFormatter();
   const session = useNavSession((state) => state.session);
-  const { live } = useLiveShip();
-  if (!session || session.state === 'stopped') return null;
+  const { live, nowMs } = useLiveShip();
+  if (!session || session.state === 'stopped' || session.kind === 'mob') return null;
   const { waypoints, activeIndex, state } = session;
   const name = waypointName(waypoints, activeIndex);
   const guidance = live && readGuidance(session, live.fix);
@@ -48,7 +49,17 @@ export function NavigationPanel(): ReactElement | null {
           onPress={() => void stopNavigation()}
         />
       </Row>
-      {state === 'active' && <Slot slot="navigationRows" />}
+      {state === 'active' && guidance && isMovingAway(live.cogDeg, guidance.trueBearingDeg) && (
+        <Badge tone="caution" icon="u-turn-left" label={t('navigation.movingAway')} testID="nav.movingAway" />
+      )}
+      {activeIndex < waypoints.length - 1 && (
+        <Text kind="caption" testID="nav.destination">
+          {t('navigation.destination', {
+            distance: format.distance(guidance && guidance.routeLeftNm).text,
+            eta: format.clock(guidance && etaMs(nowMs, guidance.routeLeftNm, live.sogKn), nowMs).text,
+          })}
+        </Text>
+      )}
     </DockPanel>
   );
 }

@@ -12,8 +12,6 @@ export function practicePosition(eastNm: number, northNm: number): LatLon {
   return { lat: lat + northNm / 60, lon: lon + eastNm / 60 / Math.cos(lat * RADIANS_PER_DEGREE) };
 }
 
-export const PRACTICE_HARBOUR = practicePosition(-1.6, 0.4);
-
 /** Down the buoyed channel from Port Tern, and across to Petrel Cove. */
 export const PRACTICE_PASSAGE: Waypoint[] = [
   { name: 'Port Tern', ...practicePosition(-1.6, 0.95) },

@@ -1,3 +1,5 @@
+import { AppState } from 'react-native';
+
 import { deviceGps } from '../../services/gps/deviceGps';
 import { gps } from '../../services/gps/gps';
 import { refreshGps, stopGps } from '../../store/gpsStore';
@@ -7,6 +9,11 @@ export const position: Area = {
   provideServices: () => gps.provide(deviceGps),
   async start() {
     await refreshGps();
-    return stopGps;
+    // The permission may have been changed in the system's settings meanwhile.
+    const returning = AppState.addEventListener('change', (state) => state === 'active' && void refreshGps());
+    return () => {
+      returning.remove();
+      return stopGps();
+    };
   },
 };

@@ -1,5 +1,6 @@
 import { ActiveRouteOnMap } from '../../features/navigation/ActiveRouteOnMap';
 import { GuidanceTiles } from '../../features/navigation/GuidanceTiles';
+import { MobPanel } from '../../features/navigation/MobPanel';
 import { NavigationPanel } from '../../features/navigation/NavigationPanel';
 import { PracticeBanner, PracticeRow } from '../../features/practice/Practice';
 import { DraftOnMap } from '../../features/routes/DraftOnMap';
@@ -7,23 +8,30 @@ import { PlanningPanel } from '../../features/routes/PlanningPanel';
 import { RoutePointActions } from '../../features/routes/RoutePointActions';
 import { RouteEditorScreen } from '../../screens/routes/RouteEditorScreen';
 import { keepScreenAwake } from '../../services/screenAwake';
-import { holdGps } from '../../store/gpsStore';
+import { deviceSounder } from '../../services/sound/deviceSounder';
+import { sounder } from '../../services/sound/sounder';
+import { soundAlerts } from '../../store/alertSounds';
 import { markWaitingMob } from '../../store/mobStore';
-import { activeSession, guideByFix, useNavSession } from '../../store/navigationStore';
+import { activeSession, guideByFix, useNavSession, watchForLostFix } from '../../store/navigationStore';
 import { onFix } from '../../store/positionStore';
+import { endPractice, usePractice } from '../../store/practiceStore';
 import { loadRoutes } from '../../store/routeStore';
 import type { Area } from '../area';
 
-function holdWhileNavigating(): void {
-  const navigating = activeSession() !== null;
-  holdGps('navigation', navigating);
-  keepScreenAwake('navigation', navigating);
-}
+const stayAwakeWhileNavigating = (): void => keepScreenAwake('navigation', activeSession() !== null);
 
 export const routes: Area = {
+  provideServices: () => sounder.provide(deviceSounder),
   async start() {
-    const stops = [onFix(markWaitingMob), onFix(guideByFix), useNavSession.subscribe(holdWhileNavigating)];
-    holdWhileNavigating();
+    if (usePractice.getState().running) await endPractice();
+    const stops = [
+      onFix(markWaitingMob),
+      onFix(guideByFix),
+      watchForLostFix(),
+      soundAlerts(),
+      useNavSession.subscribe(stayAwakeWhileNavigating),
+    ];
+    stayAwakeWhileNavigating();
     await loadRoutes();
     return () => stops.forEach((stop) => stop());
   },
@@ -43,6 +51,7 @@ export const routes: Area = {
       <>
         <PlanningPanel />
         <NavigationPanel />
+        <MobPanel />
       </>
     ),
   },

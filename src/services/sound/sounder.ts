@@ -1,0 +1,5 @@
+import { createPort } from '../port';
+
+export type Sounder = { chime: () => Promise<void> };
+
+export const sounder = createPort<Sounder>('sound');
