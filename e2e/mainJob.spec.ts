@@ -99,6 +99,14 @@ test('acceptance check 5: one tap on MOB saves a place and starts navigation to 
   await expect(app.get('nav.leg')).toContainText('MOB');
 });
 
+test('MOB answers while a sheet is open', async ({ app }) => {
+  await app.startOnChart(PRACTICE_ROADS);
+  await app.longPress(await app.onMap(0, 0));
+  await app.tap('chart.mob');
+  await expect(app.get('mob.panel')).toBeVisible();
+  await expect(app.get('point')).toBeHidden();
+});
+
 test('with location refused, the chart works and a banner says why the boat is missing', async ({ app, context }) => {
   await context.clearPermissions();
   await app.open();

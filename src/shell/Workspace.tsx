@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AlertBanners } from '../features/alerts/AlertBanners';
+import { MobButton } from '../features/navigation/MobButton';
 import { navigationRef, type Pages } from '../features/routing/pages';
 import { SlotContext } from '../features/slots/Slot';
 import { RootNavigator } from '../navigation/RootNavigator';
@@ -13,6 +14,7 @@ import { useTheme } from '../theme/theme';
 import { SPACE } from '../theme/tokens';
 import { Column } from '../ui/Layout';
 import { SheetHost } from '../ui/SheetHost';
+import { useSheets } from '../ui/sheets';
 import { ToastHost } from '../ui/Toast';
 import { AREAS } from './areas';
 
@@ -24,6 +26,7 @@ export function Workspace(): ReactElement {
   const { colours } = useTheme();
   const { top } = useSafeAreaInsets();
   const ready = useSettings((state) => state.firstRunDone && state.safetyAcceptedAtMs !== null);
+  const hasSheet = useSheets((state) => state.sheet !== null || state.confirmation !== null);
   const [onChart, setOnChart] = useState(true);
   const noteScreen = (): void => setOnChart(navigationRef.getCurrentRoute()?.name === 'Chart');
   return (
@@ -42,6 +45,12 @@ export function Workspace(): ReactElement {
         <FirstRunScreen />
       )}
       <SheetHost />
+      {/* A sheet covers the chart's own MOB button. */}
+      {ready && onChart && hasSheet && (
+        <Column style={[styles.mob, { top: top + SPACE.sm }]}>
+          <MobButton />
+        </Column>
+      )}
       <Column gap="xs" style={[styles.messages, { top: top + SPACE.sm }]}>
         {/* The chart shows alerts itself, clear of its instruments. */}
         {!(ready && onChart) && <AlertBanners />}
@@ -52,5 +61,6 @@ export function Workspace(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  mob: { position: 'absolute', right: SPACE.sm },
   messages: { position: 'absolute', alignSelf: 'center', width: '94%', maxWidth: 520, pointerEvents: 'box-none' },
 });

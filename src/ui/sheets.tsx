@@ -24,6 +24,11 @@ export function closeSheet(): void {
   (confirmation ?? sheet)?.onClose?.();
 }
 
+export function closeAllSheets(): void {
+  if (useSheets.getState().confirmation) closeSheet();
+  closeSheet();
+}
+
 type Question = { title: string; body?: string; action: string; destructive?: boolean };
 
 export function confirm({ title, body, action, destructive }: Question): Promise<boolean> {
