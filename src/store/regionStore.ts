@@ -15,18 +15,25 @@ export const useRegions = create<{ fileCount: number; progress: number | null }>
 
 const readStored: ReadPath = (path) => files().read(`charts/${path}`);
 
-export function chartHostUrl(): string {
+function chartHostUrl(): string {
   return (
     buildConfig().chartUrl.replace(/([^/])$/, '$1/') ||
     (globalThis.location ? `${globalThis.location.origin}/charts/` : '')
   );
 }
 
-export const readFromHost: ReadPath = async (path) => {
+const readFromHost: ReadPath = async (path) => {
   const response = await fetch(chartHostUrl() + path);
   if (!response.ok) throw new Error(`HTTP ${response.status}`);
   return new Uint8Array(await response.arrayBuffer());
 };
+
+/** What the host offers, or null when there is no host or it cannot be read. */
+export async function readHostCatalog(): Promise<Catalog | null> {
+  return readFromHost(CATALOG_PATH)
+    .then(parseCatalog)
+    .catch(() => null);
+}
 
 export async function loadRegions(): Promise<void> {
   const held = await listChartFiles(readStored).catch(() => []);
