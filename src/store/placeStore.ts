@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import type { Place } from '../lib/places/place';
 import { nowMs } from '../services/clock';
 import { database } from '../services/database/database';
-import { readPlaces, writePlace } from '../services/database/placeRows';
+import { deletePlaceRow, readPlaces, writePlace } from '../services/database/placeRows';
 import { newId } from '../services/ids';
 
 export type PlaceInput = Pick<Place, 'name' | 'lat' | 'lon' | 'category'> & Partial<Place>;
@@ -27,4 +27,9 @@ export async function savePlace({
   await writePlace(database(), place);
   usePlaces.setState(({ places }) => ({ places: [place, ...places.filter((other) => other.id !== id)] }));
   return place;
+}
+
+export async function deletePlace(id: string): Promise<void> {
+  await deletePlaceRow(database(), id);
+  usePlaces.setState(({ places }) => ({ places: places.filter((place) => place.id !== id) }));
 }

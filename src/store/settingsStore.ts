@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { createFormatter, type Formatter } from '../lib/units/formatter';
 import { unitsSchema } from '../lib/units/units';
+import { nowMs } from '../services/clock';
 import { THEME_NAMES } from '../theme/palettes';
 import { createSavedStore } from './savedStore';
 
@@ -20,7 +21,7 @@ export const useUnits = createSavedStore('units', unitsSchema);
 const formatters = new WeakMap<object, Formatter>();
 
 function formatterFor(units: z.infer<typeof unitsSchema>): Formatter {
-  return formatters.get(units) ?? (formatters.set(units, createFormatter(units)).get(units) as Formatter);
+  return formatters.get(units) ?? (formatters.set(units, createFormatter(units, nowMs)).get(units) as Formatter);
 }
 
 export const currentFormatter = (): Formatter => formatterFor(useUnits.getState());

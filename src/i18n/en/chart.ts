@@ -15,4 +15,12 @@ export const chart = {
     measureHint: 'Tap the chart to measure to a point',
     measureDone: 'Done',
   },
+  layers: {
+    title: 'Layers',
+    someHidden: 'Layers: %{count} off',
+    soundings: 'Soundings',
+    contours: 'Depth contours',
+    navAids: 'Buoys, beacons and lights',
+    lightSectors: 'Light sectors',
+  },
 };

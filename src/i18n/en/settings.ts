@@ -1,1 +1,68 @@
-export const settings = {};
+export const settings = {
+  settings: { title: 'Settings', summary: 'Display, units and your boat' },
+  display: {
+    title: 'Display',
+    theme: 'Theme',
+    themes: { system: 'System', light: 'Light', dark: 'Dark', night: 'Night red', contrast: 'High contrast' },
+    gloves: 'Gloves',
+    glovesSummary: 'Larger buttons for wet or gloved hands',
+  },
+  units: {
+    title: 'Units',
+    system: 'Distance and speed',
+    systems: { nautical: 'Nautical', metric: 'Metric', statute: 'Statute' },
+    depth: 'Depth',
+    depths: { metres: 'Metres', feet: 'Feet', fathoms: 'Fathoms' },
+    position: 'Position',
+    positions: { degrees: 'DD.ddddd°', minutes: 'DD°MM.mmm′', seconds: 'DD°MM′SS.s″' },
+    north: 'Bearings',
+    norths: { true: 'True', magnetic: 'Magnetic' },
+    northNote:
+      'Every bearing is marked T or M. Magnetic allows for variation, but not for the deviation of your compass.',
+  },
+  boat: {
+    title: 'Boat',
+    noDraft: 'Draft not set',
+    summary: 'Draft %{length} %{unit}',
+    labels: { draftM: 'Draft (%{unit})', marginM: 'Safety margin (%{unit})', airDraftM: 'Air draft (%{unit})' },
+    hints: {
+      draftM: 'From the waterline to the lowest point of the boat.',
+      marginM: 'Water to keep under the keel. The chart shades shallows by draft plus margin.',
+      airDraftM: 'From the waterline to the highest point. Check it against bridges yourself: the app does not.',
+    },
+    errors: {
+      draftM: 'Not saved. Enter a number above 0, up to %{most} %{unit}.',
+      marginM: 'Not saved. Enter a number from 0 to %{most} %{unit}.',
+      airDraftM: 'Not saved. Enter a number above 0, up to %{most} %{unit}.',
+    },
+    savedAsTyped: 'Changes are saved as you type.',
+  },
+  notice: { title: 'Safety notice', accepted: 'Accepted on %{date}' },
+  credits: {
+    title: 'Credits',
+    summary: 'Chart data and typeface',
+    noaa: {
+      name: 'NOAA',
+      body: 'US charts are built from Electronic Navigational Charts by the NOAA Office of Coast Survey. NOAA does not endorse this app. Magnetic variation is from the World Magnetic Model 2025, by NOAA and the British Geological Survey.',
+    },
+    naturalEarth: { name: 'Natural Earth', body: 'The world coastline is from Natural Earth, in the public domain.' },
+    firaSans: {
+      name: 'Fira Sans',
+      body: 'Chart lettering is Fira Sans, by the Mozilla Foundation and Telefónica, under the SIL Open Font License 1.1.',
+    },
+  },
+  places: {
+    title: 'Places',
+    summary: 'Saved positions and MOB marks',
+    emptyTitle: 'No places yet',
+    emptyBody: 'Hold a finger on the chart and choose Save as a place. MOB marks are kept here too.',
+    openChart: 'Go to the chart',
+    save: 'Save as a place',
+    defaultName: 'Place %{number}',
+    saved: 'Saved %{name} in Places',
+    navigate: 'Navigate here',
+    show: 'Show on chart',
+    deleteTitle: 'Delete %{name}?',
+    deleteBody: 'This cannot be undone.',
+  },
+};

@@ -1,16 +1,12 @@
 import { z } from 'zod';
 
+export const BOAT_LIMITS_M = { draftM: 25, marginM: 10, airDraftM: 100 } as const;
+
 /** Null is "not told yet": a draft is never assumed. */
 export const boatProfileSchema = z.object({
-  draftM: z.number().positive().max(25).nullable().default(null),
-  marginM: z.number().min(0).max(10).default(0.5),
-  airDraftM: z.number().positive().max(100).nullable().default(null),
-  propulsion: z.enum(['power', 'sail']).default('power'),
-  /** Under engine. */
-  cruiseKn: z.number().min(0.5).max(80).default(6),
-  fuelLitresPerHour: z.number().positive().max(2000).nullable().default(null),
-  tankLitres: z.number().positive().max(100000).nullable().default(null),
-  reservePercent: z.number().min(0).max(90).default(25),
+  draftM: z.number().positive().max(BOAT_LIMITS_M.draftM).nullable().default(null),
+  marginM: z.number().min(0).max(BOAT_LIMITS_M.marginM).default(0.5),
+  airDraftM: z.number().positive().max(BOAT_LIMITS_M.airDraftM).nullable().default(null),
 });
 
 export type BoatProfile = z.infer<typeof boatProfileSchema>;

@@ -1,6 +1,8 @@
 import { MINUTE_MS } from '../basics/numbers';
 import { wrapBearingDeg, type LatLon } from '../geo/sphere';
+import { positionText } from './positionText';
 import { chartedDepth, DEPTH_SYMBOLS, UNIT_SYSTEMS, type Units } from './units';
+import { variationDeg } from './variation';
 
 /** A value ready to show, with its unit apart for instruments and joined in `text`. */
 export type Reading = { value: string; unit: string; text: string };
@@ -9,7 +11,7 @@ export type Reading = { value: string; unit: string; text: string };
 export type Formatter = {
   distance: (nm: number | null) => Reading;
   speed: (kn: number | null) => Reading;
-  /** `at` is where the bearing is taken, which decides the magnetic variation. */
+  /** `at` is where the bearing is taken, which decides the magnetic variation. Without it, the bearing stays true. */
   bearing: (trueDeg: number | null, at?: LatLon) => Reading;
   /** A charted depth, rounded toward shallow. */
   depth: (metres: number | null) => Reading;
@@ -29,12 +31,6 @@ const pad = (value: number, digits: number): string => String(value).padStart(di
 function reading(value: number | null, unit: string, show: (known: number) => string, joint = ' '): Reading {
   if (value === null) return { value: UNKNOWN, unit: '', text: UNKNOWN };
   return { value: show(value), unit, text: `${show(value)}${joint}${unit}` };
-}
-
-function angle(degrees: number, hemispheres: string, digits: number): string {
-  const thousandths = Math.round(Math.abs(degrees) * 60000);
-  const minutes = ((thousandths % 60000) / 1000).toFixed(3).padStart(6, '0');
-  return `${pad(Math.floor(thousandths / 60000), digits)}°${minutes}′${hemispheres[degrees < 0 ? 1 : 0]}`;
 }
 
 function clock(timeMs: number | null, nowMs: number): Reading {
@@ -58,14 +54,22 @@ function date(timeMs: number): string {
   return `${time.getDate()} ${MONTHS[time.getMonth()]} ${time.getFullYear()}`;
 }
 
-export function createFormatter(units: Units): Formatter {
+function bearing(degrees: number | null, north: 'T' | 'M'): Reading {
+  return reading(degrees, north, (known) => `${pad(wrapBearingDeg(Math.round(known)), 3)}°`, '');
+}
+
+/** `nowMs` dates the magnetic variation, which drifts from year to year. */
+export function createFormatter(units: Units, nowMs: () => number): Formatter {
   const { distance, speed, perNm } = UNIT_SYSTEMS[units.system];
   return {
     distance: (nm) => reading(nm, distance, (known) => (known * perNm).toFixed(known * perNm < 100 ? 2 : 1)),
     speed: (kn) => reading(kn, speed, (known) => (known * perNm).toFixed(1)),
-    bearing: (trueDeg) => reading(trueDeg, 'T', (known) => `${pad(wrapBearingDeg(Math.round(known)), 3)}°`, ''),
+    bearing: (trueDeg, at) =>
+      units.north === 'magnetic' && at && trueDeg !== null
+        ? bearing(trueDeg - variationDeg(at, nowMs()), 'M')
+        : bearing(trueDeg, 'T'),
     depth: (metres) => reading(metres, DEPTH_SYMBOLS[units.depth], (known) => String(chartedDepth(known, units.depth))),
-    position: ({ lat, lon }) => `${angle(lat, 'NS', 2)} ${angle(lon, 'EW', 3)}`,
+    position: (position) => positionText(position, units.position),
     clock,
     duration,
     date,

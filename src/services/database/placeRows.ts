@@ -17,3 +17,7 @@ export function writePlace(sql: Sql, { id, name, lat, lon, category, note, creat
     createdAtMs,
   );
 }
+
+export function deletePlaceRow(sql: Sql, id: string): Promise<void> {
+  return sql.run('DELETE FROM places WHERE id = ?', id);
+}
