@@ -97,6 +97,9 @@ test('acceptance check 5: one tap on MOB saves a place and starts navigation to 
   await expect(app.get('nav.distance.value')).toHaveText('111');
   await page.reload();
   await expect(app.get('nav.leg')).toContainText('MOB');
+  await app.tap('tab.more');
+  await app.tap('more.places');
+  await expect(app.get('places.row')).toContainText('MOB');
 });
 
 test('MOB answers while a sheet is open', async ({ app }) => {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useTheme } from '../theme/theme';
@@ -10,9 +10,13 @@ type Props = TextInputProps & { label: string; testID: string; error?: string | 
 
 export function Field({ label, error, hint, grow, ...input }: Props): ReactElement {
   const { name, colours, touchDp } = useTheme();
+  const [focused, setFocused] = useState(false);
   const paint = {
     minHeight: touchDp,
     color: colours.text,
+    outlineColor: colours.accent,
+    outlineStyle: 'solid' as const,
+    outlineWidth: focused ? 2 : 0,
     backgroundColor: colours.card,
     borderColor: error ? colours.alarm : colours.outline,
   };
@@ -27,6 +31,8 @@ export function Field({ label, error, hint, grow, ...input }: Props): ReactEleme
         keyboardAppearance={name === 'light' ? 'light' : 'dark'}
         style={[styles.input, paint]}
         {...input}
+        onFocus={(event) => (setFocused(true), input.onFocus?.(event))}
+        onBlur={(event) => (setFocused(false), input.onBlur?.(event))}
       />
       {!!(error || hint) && (
         <Text
