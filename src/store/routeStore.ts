@@ -32,7 +32,11 @@ export function makeRoute({ id, name, waypoints }: RouteInput): Route {
 }
 
 export async function saveRoute(input: RouteInput): Promise<Route> {
-  const route = makeRoute(input);
+  return putRoute(makeRoute(input));
+}
+
+/** Stores a route as it is, dates included, as when a deletion is undone. */
+export async function putRoute(route: Route): Promise<Route> {
   await database().transaction((sql) => writeRoute(sql, route));
   useRoutes.setState(({ routes }) => ({ routes: [route, ...routes.filter(({ id }) => id !== route.id)] }));
   return route;

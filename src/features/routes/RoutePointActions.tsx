@@ -15,7 +15,7 @@ export function RoutePointActions({ at, name }: SlotProps['pointActions']): Reac
         title={t('routes.addWaypoint')}
         testID="point.addWaypoint"
         trailing={null}
-        onPress={() => (closeSheet(), addDraftWaypoint(at))}
+        onPress={() => (closeSheet(), addDraftWaypoint(at, name))}
       />
       <ListRow
         icon="navigation"

@@ -1,39 +1,112 @@
 import type { ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { goAlongRoute } from '../../features/navigation/goTo';
+import { deleteWithUndo, duplicateDraft, editOnChart } from '../../features/routes/draftActions';
 import { routeSummary } from '../../features/routes/routeSummary';
+import { UndoButtons } from '../../features/routes/UndoButtons';
+import { WaypointRow } from '../../features/routes/WaypointRow';
+import { openNewWaypointSheet } from '../../features/routes/WaypointSheet';
 import { openTab } from '../../features/routing/pages';
 import { Slot } from '../../features/slots/Slot';
 import { t } from '../../i18n/text';
-import { isValidRouteName, legBetween } from '../../lib/routes/route';
+import { isValidRouteName } from '../../lib/routes/route';
 import { reportSaveFailure } from '../../store/alertStore';
-import { changeDraft, closeDraft, saveDraft, useDraft } from '../../store/draftStore';
-import { waypointName } from '../../store/navigationStore';
-import { deleteRoute } from '../../store/routeStore';
+import { changeDraft, saveDraft, useDraft, type Draft } from '../../store/draftStore';
+import { useRoutes } from '../../store/routeStore';
 import { useFormatter } from '../../store/settingsStore';
+import { SPACE } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
 import { Field } from '../../ui/Field';
-import { Card, Column, Row } from '../../ui/Layout';
+import { Column, Row } from '../../ui/Layout';
 import { Page } from '../../ui/Page';
-import { confirm } from '../../ui/sheets';
 import { Text } from '../../ui/Text';
 
-export function RouteEditorScreen(): ReactElement | null {
+type Props = { draft: Draft };
+
+const canSave = ({ name, waypoints }: Draft): boolean => isValidRouteName(name) && waypoints.length > 0;
+
+function NameAndTotal({ draft: { name, waypoints } }: Props): ReactElement {
   const format = useFormatter();
-  const draft = useDraft((state) => state.draft);
-  if (!draft) return null;
-  const { id, name, waypoints } = draft;
-  const disabled = !isValidRouteName(name) || waypoints.length === 0;
+  return (
+    <Column gap="md" style={styles.heading}>
+      <Field
+        label={t('routes.name')}
+        testID="editor.name"
+        value={name}
+        onChangeText={(typed) => changeDraft({ name: typed })}
+        error={isValidRouteName(name) ? null : t('routes.nameError')}
+      />
+      <Row>
+        <Column grow>
+          <Text kind="section" testID="editor.total">
+            {routeSummary(waypoints, format)}
+          </Text>
+        </Column>
+        <UndoButtons testID="editor" />
+      </Row>
+      {waypoints.length === 0 && <Text colour="quietText">{t('routes.noWaypoints')}</Text>}
+    </Column>
+  );
+}
 
-  async function remove(routeId: string): Promise<void> {
-    if (!(await confirm({ title: t('routes.deleteTitle', { name }), action: t('common.delete'), destructive: true })))
-      return;
-    await deleteRoute(routeId);
-    await closeDraft();
-    openTab('Routes');
-  }
+function RouteActions({ draft }: Props): ReactElement {
+  const saved = useRoutes((state) => state.routes.find((route) => route.id === draft.id));
+  return (
+    <Column>
+      <Button
+        look="outlined"
+        icon="add"
+        label={t('routes.addWaypoint')}
+        testID="editor.add"
+        onPress={openNewWaypointSheet}
+      />
+      <Button
+        look="outlined"
+        icon="map"
+        label={t('routes.editOnChart')}
+        testID="editor.onChart"
+        onPress={() => editOnChart(draft)}
+      />
+      <Slot slot="routeCards" {...draft} />
+      <Row>
+        <Button
+          grow
+          look="outlined"
+          icon="swap-vert"
+          label={t('routes.reverse')}
+          testID="editor.reverse"
+          disabled={draft.waypoints.length < 2}
+          onPress={() => changeDraft({ waypoints: [...draft.waypoints].reverse() })}
+        />
+        {saved && (
+          <Button
+            grow
+            look="outlined"
+            icon="content-copy"
+            label={t('routes.duplicate')}
+            testID="editor.duplicate"
+            disabled={!canSave(draft)}
+            onPress={() => void duplicateDraft(draft).catch(reportSaveFailure)}
+          />
+        )}
+      </Row>
+      <Slot slot="routeActions" {...draft} />
+      {saved && (
+        <Button
+          look="red"
+          label={t('common.delete')}
+          testID="editor.delete"
+          onPress={() => void deleteWithUndo(saved).catch(reportSaveFailure)}
+        />
+      )}
+    </Column>
+  );
+}
 
-  const footer = (
+function SaveOrStart({ draft }: Props): ReactElement {
+  const disabled = !canSave(draft);
+  return (
     <Row>
       <Button
         grow
@@ -53,53 +126,29 @@ export function RouteEditorScreen(): ReactElement | null {
       />
     </Row>
   );
+}
+
+export function RouteEditorScreen(): ReactElement | null {
+  const draft = useDraft((state) => state.draft);
+  if (!draft) return null;
   return (
-    <Page testID="editor.screen" footer={footer}>
-      <Field
-        label={t('routes.name')}
-        testID="editor.name"
-        value={name}
-        onChangeText={(typed) => changeDraft({ name: typed })}
-        error={isValidRouteName(name) ? null : t('routes.nameError')}
+    <Page testID="editor.screen" scrolls={false} footer={<SaveOrStart draft={draft} />}>
+      <FlatList
+        data={draft.waypoints}
+        keyboardShouldPersistTaps="handled"
+        renderItem={({ index }) => <WaypointRow waypoints={draft.waypoints} index={index} />}
+        ListHeaderComponent={<NameAndTotal draft={draft} />}
+        ListFooterComponent={<RouteActions draft={draft} />}
+        style={styles.list}
+        contentContainerStyle={styles.listContent}
       />
-      <Text kind="section" testID="editor.total">
-        {routeSummary(waypoints, format)}
-      </Text>
-      <Card>
-        {waypoints.map((waypoint, index) => {
-          const leg = index > 0 && legBetween(waypoints[index - 1], waypoint);
-          return (
-            <Row key={index} testID="editor.waypoint">
-              <Column gap="xs" grow>
-                <Text kind="strong">{waypointName(waypoints, index)}</Text>
-                <Text kind="caption" colour="quietText">
-                  {format.position(waypoint)}
-                </Text>
-              </Column>
-              {leg && (
-                <Text kind="caption">{`${format.bearing(leg.trueBearingDeg, waypoint).text}\n${format.distance(leg.distanceNm).text}`}</Text>
-              )}
-            </Row>
-          );
-        })}
-      </Card>
-      <Slot slot="routeCards" {...draft} />
-      <Button
-        look="outlined"
-        icon="map"
-        label={t('routes.editOnChart')}
-        testID="editor.onChart"
-        onPress={() => openTab('Chart')}
-      />
-      <Slot slot="routeActions" {...draft} />
-      {id !== null && (
-        <Button
-          look="red"
-          label={t('common.delete')}
-          testID="editor.delete"
-          onPress={() => void remove(id).catch(reportSaveFailure)}
-        />
-      )}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { marginBottom: SPACE.md },
+  // The list scrolls to the page's edges, through its padding.
+  list: { marginVertical: -SPACE.lg },
+  listContent: { paddingVertical: SPACE.lg },
+});

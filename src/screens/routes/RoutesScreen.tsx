@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { openRoute, planNewRoute } from '../../features/routes/draftActions';
 import { routeSummary } from '../../features/routes/routeSummary';
-import { openPage, openTab } from '../../features/routing/pages';
+import { openPage } from '../../features/routing/pages';
 import { t } from '../../i18n/text';
-import { openDraft } from '../../store/draftStore';
+import { isUnsaved, plannedDraft, useDraft } from '../../store/draftStore';
 import { activeSession, useNavSession } from '../../store/navigationStore';
 import { useRoutes } from '../../store/routeStore';
 import { useFormatter } from '../../store/settingsStore';
@@ -17,20 +18,26 @@ export function RoutesScreen(): ReactElement {
   const format = useFormatter();
   const routes = useRoutes((state) => state.routes);
   const activeId = useNavSession((state) => activeSession(state)?.routeId);
+  const draft = useDraft(plannedDraft);
+  const unsaved = isUnsaved(draft) ? draft : null;
   return (
     <Page
       testID="routes.screen"
       title={t('tabs.routes')}
-      footer={
-        <Button
-          icon="add"
-          label={t('routes.new')}
-          testID="routes.new"
-          onPress={() => (openDraft(), openTab('Chart'))}
-        />
-      }
+      footer={<Button icon="add" label={t('routes.new')} testID="routes.new" onPress={() => void planNewRoute()} />}
     >
-      {routes.length === 0 && <EmptyState icon="route" title={t('routes.emptyTitle')} body={t('routes.emptyBody')} />}
+      {unsaved && (
+        <ListRow
+          testID="routes.draft"
+          icon="edit"
+          title={unsaved.name}
+          summary={`${t('routes.unsaved')} · ${routeSummary(unsaved.waypoints, format)}`}
+          onPress={() => openPage('RouteEditor')}
+        />
+      )}
+      {routes.length === 0 && !unsaved && (
+        <EmptyState icon="route" title={t('routes.emptyTitle')} body={t('routes.emptyBody')} />
+      )}
       {routes.map((route) => (
         <ListRow
           key={route.id}
@@ -38,7 +45,7 @@ export function RoutesScreen(): ReactElement {
           title={route.name}
           summary={routeSummary(route.waypoints, format)}
           trailing={route.id === activeId ? <Badge tone="good" label={t('routes.active')} /> : undefined}
-          onPress={() => (openDraft(route), openPage('RouteEditor'))}
+          onPress={() => void openRoute(route)}
         />
       ))}
     </Page>
