@@ -2,7 +2,7 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { CHART_PALETTES } from '../theme/chartPalettes';
 import type { ChartStyle } from './chartStyle';
-import { paintGround } from './paintGround';
+import { paintCoverage, paintGround } from './paintGround';
 import type { PaintKit } from './paintKit';
 import { paintMarks } from './paintMarks';
 import type { Scene } from './scene';
@@ -17,6 +17,8 @@ export function paintChart(kit: PaintKit, canvas: SkCanvas, view: View, scene: S
     canvas.drawPaint(kit.fill(palette.background));
     paintGround(kit, canvas, view, scene.coastline, style);
   }
+  // The hatching stays in sight wherever no land or charted depth is painted over it.
+  paintCoverage(kit, canvas, view, scene.chart, style);
   const hatching: number[][] = [];
   for (let x = 0; x < view.widthDp + view.heightDp; x += HATCH_SPACING_DP)
     hatching.push([x, 0, x - view.heightDp, view.heightDp]);

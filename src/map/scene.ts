@@ -7,6 +7,9 @@ import { tilesInView, type View } from './view';
 export type SceneTile = { id: TileId; data: VectorTile };
 export type Scene = { chart: SceneTile[]; coastline: SceneTile[] };
 
+/** A light this far off the screen can still show its sectors on it. */
+export const SECTOR_REACH_DP = 130;
+
 async function loadTiles(charts: ChartSet, view: View): Promise<SceneTile[]> {
   const z = Math.max(0, Math.floor(view.zoom));
   const loading = new Map<string, Promise<SceneTile>>();
@@ -26,5 +29,6 @@ async function loadTiles(charts: ChartSet, view: View): Promise<SceneTile[]> {
 }
 
 export async function loadScene(charts: ChartSet, coastline: ChartSet, view: View): Promise<Scene> {
-  return { chart: await loadTiles(charts, view), coastline: await loadTiles(coastline, view) };
+  const wider = { ...view, widthDp: view.widthDp + 2 * SECTOR_REACH_DP, heightDp: view.heightDp + 2 * SECTOR_REACH_DP };
+  return { chart: await loadTiles(charts, wider), coastline: await loadTiles(coastline, view) };
 }

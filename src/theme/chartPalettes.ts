@@ -11,6 +11,8 @@ export const CHART_PALETTES = palettesFrom({
   shallow: ['#b9def6', '#16344f', '#1d030b', '#083572'],
   middling: ['#dfeffa', '#0f2436', '#110206', '#041a38'],
   deep: ['#ffffff', '#08131e', '#050000', '#000000'],
+  unsurveyed: ['#d3d6d8', '#24282c', '#140808', '#2e2e2e'],
+  safetyContour: ['#2f5a7c', '#7fa9cc', '#8a2828', '#bfe0ff'],
   contour: ['#7f9db3', '#3c5c76', '#4a1414', '#7fa6cc'],
   ink: ['#1b2733', '#c9d6e2', '#c04848', '#ffffff'],
   quietInk: ['#55697a', '#8499ab', '#983838', '#d0d0d0'],

@@ -1,9 +1,10 @@
 import { Clipper } from 'clipper2-ts';
 
 import { clamp } from '../../../src/lib/basics/numbers';
+import { SUBMERGED_DANGERS } from '../../../src/lib/chart/classes';
 import { BLOCK_ZOOM } from '../../../src/lib/chart/format';
 import { encodeVectorTile } from '../encodeVectorTile';
-import { cutToBox, GRID_SIZE, reshaped, tileBox } from '../geometry';
+import { boxOf, cutToBox, GRID_SIZE, reshaped, tileBox } from '../geometry';
 import type { Feature, TileContent, TileMaker } from '../model';
 import { toTileUnits } from '../tileUnits';
 import { thinSoundings } from './thinSoundings';
@@ -18,12 +19,29 @@ const SOUNDING_SPACING_DP = 44;
 const SCALE_AT_ZOOM_0 = 3.6e8;
 const UNDRAWN_ATTRIBUTES = { SORDAT: undefined, SORIND: undefined, INFORM: undefined, cell: undefined };
 
+const mustStay = ({ cls }: Feature): boolean => cls === 'LNDARE' || SUBMERGED_DANGERS.has(cls);
+const spanOf = ({ left, top, right, bottom }: Feature['box']): number => right - left + bottom - top;
+
+/** An islet or a danger too small for its outline stays as a point. */
+function withSpecksAsPoints(feature: Feature, leastSpan: number): Feature[] {
+  if (feature.type === 'point' || !mustStay(feature)) return [feature];
+  const isSpeck = (path: Feature['paths'][number]): boolean =>
+    spanOf(boxOf([path])) < leastSpan && (feature.type === 'line' || Clipper.area(path) > 0);
+  const specks = feature.paths.filter(isSpeck);
+  if (specks.length === 0) return [feature];
+  const outlines = feature.paths.filter((path) => spanOf(boxOf([path])) >= leastSpan);
+  return [
+    ...reshaped(feature, outlines),
+    ...specks.flatMap((path) => reshaped({ ...feature, type: 'point' }, [[path[0]]])),
+  ];
+}
+
 function simplified(feature: Feature, tolerance: number): Feature[] {
   if (feature.type === 'point') return [feature];
-  const paths = feature.paths.map((path) => Clipper.ramerDouglasPeucker(path, tolerance));
-  // An islet too small for its outline stays as a dot.
-  if (feature.cls === 'LNDARE' && paths.every((path) => path.length < 3))
-    return reshaped({ ...feature, type: 'point' }, [[paths[0][0]]]);
+  const paths = feature.paths.map((path) => {
+    const simpler = Clipper.ramerDouglasPeucker(path, tolerance);
+    return feature.type === 'area' && simpler.length < 4 ? path : simpler;
+  });
   return reshaped(feature, paths);
 }
 
@@ -31,9 +49,8 @@ export function encodeDisplayTile({ id, features }: TileContent, isLeaf: boolean
   const unitsPerDp = GRID_SIZE / 2 ** id.z / TILE_DP;
   const thinned = isLeaf ? features : thinSoundings(features, SOUNDING_SPACING_DP * unitsPerDp);
   const drawn = cutToBox(thinned, tileBox(id, MARGIN))
-    .filter(
-      ({ type, box }) => isLeaf || type !== 'line' || box.right - box.left + box.bottom - box.top > 3 * unitsPerDp,
-    )
+    .flatMap((feature) => withSpecksAsPoints(feature, (isLeaf ? 0.5 : 3) * unitsPerDp))
+    .filter(({ type, box }) => isLeaf || type !== 'line' || spanOf(box) >= 3 * unitsPerDp)
     .flatMap((feature) => simplified(feature, (isLeaf ? 0.1 : 0.35) * unitsPerDp))
     .map((feature) => ({ ...feature, attributes: { ...feature.attributes, ...UNDRAWN_ATTRIBUTES } }));
   return encodeVectorTile(toTileUnits(drawn, id, EXTENT), EXTENT);
