@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 
+import { withFolderLock } from './folderLock';
 import { PROJECT_DIR } from './paths';
 
 function filesOf(path: string): string[] {
@@ -24,11 +25,13 @@ export async function makeWhenChanged(
   for (const file of inputs.flatMap((input) => filesOf(resolve(PROJECT_DIR, input)))) hash.update(readFileSync(file));
   const stamp = hash.digest('hex');
   const stampPath = join(outDir, '.stamp');
-  if (existsSync(stampPath) && readFileSync(stampPath, 'utf8') === stamp) return;
-  rmSync(stampPath, { force: true });
-  mkdirSync(outDir, { recursive: true });
-  await make();
-  writeFileSync(stampPath, stamp);
+  await withFolderLock(outDir, async () => {
+    if (existsSync(stampPath) && readFileSync(stampPath, 'utf8') === stamp) return;
+    rmSync(stampPath, { force: true });
+    mkdirSync(outDir, { recursive: true });
+    await make();
+    writeFileSync(stampPath, stamp);
+  });
 }
 
 /** The code that decides what built charts hold. */

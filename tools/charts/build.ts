@@ -1,6 +1,7 @@
 import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
+import { InputError, messageOf } from '../../src/lib/basics/inputError';
 import { writeChartFiles } from './chartFiles';
 import { TILE_MAKERS } from './makers';
 import type { Cell } from './model';
@@ -20,9 +21,14 @@ export async function buildCharts(sources: readonly string[], outDir: string, re
   report(0.5, 'making tiles');
   writeChartFiles(cells, TILE_MAKERS, (path, bytes) => {
     const target = join(outDir, path);
-    mkdirSync(dirname(target), { recursive: true });
-    writeFileSync(`${target}.part`, bytes);
-    renameSync(`${target}.part`, target);
+    const partial = `${target}.${process.pid}.part`;
+    try {
+      mkdirSync(dirname(target), { recursive: true });
+      writeFileSync(partial, bytes);
+      renameSync(partial, target);
+    } catch (error) {
+      throw new InputError(`cannot write to ${outDir}: ${messageOf(error)}`);
+    }
   });
   report(1, 'done');
 }

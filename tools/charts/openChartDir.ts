@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { InputError } from '../../src/lib/basics/inputError';
+import { InputError, messageOf } from '../../src/lib/basics/inputError';
 import { createChartSet, listChartFiles, type ChartSet, type ReadPath } from '../../src/lib/chart/chartSet';
 import { CATALOG_PATH } from '../../src/lib/chart/format';
 
@@ -14,5 +14,8 @@ export function assertChartDir(dir: string): void {
 export async function openChartDir(dir: string): Promise<ChartSet> {
   assertChartDir(dir);
   const readPath: ReadPath = (path) => readFile(join(dir, path));
-  return createChartSet(await listChartFiles(readPath), readPath);
+  const files = await listChartFiles(readPath).catch((error: unknown) => {
+    throw new InputError(`${dir}: cannot read the charts (${messageOf(error)})`);
+  });
+  return createChartSet(files, readPath);
 }

@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import { createInterface } from 'node:readline';
 import { z } from 'zod';
 
@@ -13,6 +13,12 @@ export function printJson(value: unknown): void {
 export async function readInputFile(path: string): Promise<Uint8Array> {
   return readFile(path).catch((error: unknown) => {
     throw new InputError(`cannot read ${path}: ${messageOf(error)}`);
+  });
+}
+
+export async function writeOutputFile(path: string, bytes: Uint8Array): Promise<void> {
+  await writeFile(path, bytes).catch((error: unknown) => {
+    throw new InputError(`cannot write ${path}: ${messageOf(error)}`);
   });
 }
 

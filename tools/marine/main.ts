@@ -24,5 +24,6 @@ process.stdout.on('error', () => process.exit());
 marine.parseAsync().catch((error: unknown) => {
   if (error instanceof CommanderError) process.exit(error.exitCode === 0 ? 0 : EXIT_BAD_INPUT);
   console.error(error instanceof InputError ? `marine: ${error.message}` : error);
-  process.exit(EXIT_BAD_INPUT);
+  // Answers still waiting in the pipe go out first.
+  process.stdout.write('', () => process.exit(EXIT_BAD_INPUT));
 });

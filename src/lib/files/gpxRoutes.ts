@@ -9,25 +9,32 @@ import type { Waypoint } from '../routes/route';
 export type FileRoute = { name: string; points: Waypoint[] };
 
 const localName = (name: string): string => name.slice(name.indexOf(':') + 1);
-const coordinate = (text = ''): number => (text.trim() === '' ? NaN : Number(text));
+const DECIMAL = /^\s*[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?\s*$/i;
+const coordinate = (text = ''): number => (DECIMAL.test(text) ? Number(text) : NaN);
 
 export function readGpxRoutes(bytes: Uint8Array): FileRoute[] {
+  if (bytes.length === 0) throw new InputError('the file is empty');
   const routes: FileRoute[] = [];
   const open: string[] = [];
   const parser = new SaxesParser();
   function addText(text: string): void {
     const route = routes[routes.length - 1];
-    const where = open.slice(-2).join('/');
-    if (where === 'rte/name') route.name += text;
-    if (where === 'rtept/name' && route) route.points[route.points.length - 1].name += text;
+    const where = open.join('/');
+    if (where === 'gpx/rte/name') route.name += text;
+    if (where === 'gpx/rte/rtept/name') route.points[route.points.length - 1].name += text;
   }
   parser.on('opentag', ({ name, attributes }) => {
     open.push(localName(name));
-    if (localName(name) === 'rte') routes.push({ name: '', points: [] });
-    if (localName(name) !== 'rtept') return;
+    // The whole path is matched, since extensions reuse GPX's element names.
+    const where = open.join('/');
+    if (where === 'gpx/rte') routes.push({ name: '', points: [] });
+    if (where !== 'gpx/rte/rtept') return;
     const point = { name: '', lat: coordinate(attributes.lat), lon: coordinate(attributes.lon) };
-    if (!isValidPosition(point)) throw new InputError(`line ${parser.line}: the point has no valid position`);
-    routes[routes.length - 1]?.points.push(point);
+    if (!isValidPosition(point))
+      throw new InputError(
+        `line ${parser.line}: lat="${attributes.lat ?? ''}" lon="${attributes.lon ?? ''}" is not a position in decimal degrees`,
+      );
+    routes[routes.length - 1].points.push(point);
   });
   parser.on('closetag', () => open.pop());
   parser.on('text', addText);

@@ -1,7 +1,10 @@
-import { readdirSync, statSync } from 'node:fs';
-import { join, resolve } from 'node:path';
+import { existsSync, readdirSync, statSync } from 'node:fs';
+import { basename, join, resolve } from 'node:path';
 
 import { InputError } from '../../../src/lib/basics/inputError';
+
+/** Eight characters, which leaves out an exchange set's CATALOG.031. */
+const UPDATE_NAME = /^\w{8}\.\d{3}$/;
 
 /** The base cells that a file or folder holds. Their updates lie beside them. */
 export function findCellFiles(source: string): string[] {
@@ -12,5 +15,7 @@ export function findCellFiles(source: string): string[] {
     : [source];
   const cells = paths.filter((path) => path.endsWith('.000')).map((path) => resolve(path));
   if (cells.length === 0) throw new InputError(`${source}: holds no S-57 cell (.000)`);
+  const stray = paths.find((path) => UPDATE_NAME.test(basename(path)) && !existsSync(`${path.slice(0, -4)}.000`));
+  if (stray) throw new InputError(`${stray}: this update has no base cell (.000) beside it`);
   return cells.sort();
 }

@@ -6,6 +6,7 @@ import { InputError } from '../../../src/lib/basics/inputError';
 import type { ChartSource } from '../../../src/lib/chart/format';
 import type { Attributes } from '../../../src/lib/chart/vectorTile';
 import type { Cell } from '../model';
+import { checkCellFiles } from './cellFiles';
 import { cellFromGeoJson } from './geoJson';
 import { S57_CLASSES } from './s57Classes';
 
@@ -13,6 +14,8 @@ type Row = { properties: Record<string, string | number | string[] | null>; geom
 
 const OPEN_OPTIONS = ['UPDATES=APPLY', 'SPLIT_MULTIPOINT=ON', 'ADD_SOUNDG_DEPTH=ON'];
 const RECORD_FIELDS = /^(RCID|PRIM|GRUP|OBJL|RVER|AGEN|FIDN|FIDS|LNAM|LNAM_REFS|FFPT_RIND|SORIND)$/;
+/** GDAL only warns of these, and goes on without the record or the change. */
+const DAMAGE_WARNINGS = /corrupt|short|incomplete|update.*fail/i;
 const NOAA_AGENCY_CODE = 550;
 
 const NOAA: ChartSource = {
@@ -47,7 +50,7 @@ async function readRows(path: string): Promise<Row[]> {
     // gdal3.js finds its data only by a path relative to the working folder.
     path: relative('.', join(dirname(require.resolve('gdal3.js/node')), 'dist', 'package')),
     errorHandler: (message: string) => {
-      if (message.startsWith('ERROR') || /corrupt|short|incomplete/i.test(message)) gdalErrors.push(message);
+      if (message.startsWith('ERROR') || DAMAGE_WARNINGS.test(message)) gdalErrors.push(message);
     },
   });
   gdalErrors = [];
@@ -67,11 +70,14 @@ async function readRows(path: string): Promise<Row[]> {
 
 /** Reads a base cell with the updates that lie beside it. */
 export async function readS57Cell(path: string): Promise<Cell> {
+  const lastUpdate = checkCellFiles(path);
   const rows = await readRows(path).catch((): Row[] => []);
   const header = rows[0]?.properties;
   if (!header?.DSID_INTU || gdalErrors.length > 0) {
     throw new InputError(`${path}: the cell or one of its updates is damaged (${gdalErrors[0] ?? 'not S-57'})`);
   }
+  if (Number(header.DSID_UPDN) !== lastUpdate)
+    throw new InputError(`${path}: its updates could be applied only up to ${header.DSID_UPDN} of ${lastUpdate}`);
   const agency = Number(header.DSID_AGEN);
   const cell = cellFromGeoJson(
     {

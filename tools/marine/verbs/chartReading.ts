@@ -1,5 +1,4 @@
 import { Option, type Command } from 'commander';
-import { writeFile } from 'node:fs/promises';
 
 import type { LatLon } from '../../../src/lib/geo/sphere';
 import { THEME_NAMES, type ThemeName } from '../../../src/theme/palettes';
@@ -34,6 +33,7 @@ export function addChartReadingVerbs(charts: Command): void {
     .action(async (dir: string, options: RenderOptions) => {
       const { openChartDir } = await import('../../charts/openChartDir');
       const { renderChartPng } = await import('../../charts/render');
-      await writeFile(options.out, await renderChartPng(await openChartDir(dir), options));
+      const { writeOutputFile } = await import('../io');
+      await writeOutputFile(options.out, await renderChartPng(await openChartDir(dir), options));
     });
 }
