@@ -21,6 +21,10 @@ function compile(source: string): string {
     write: false,
     format: 'iife',
     target: 'es2020',
+    // Packages resolve as Metro resolves them for a phone.
+    platform: 'neutral',
+    mainFields: ['react-native', 'module', 'main'],
+    conditions: ['react-native'],
   });
   const presets = [['@react-native/babel-preset', { enableBabelRuntime: false, unstable_transformProfile: 'default' }]];
   return (

@@ -2,7 +2,7 @@ import { chart } from './chart';
 import { common } from './common';
 import { editor } from './editor';
 import { offline } from './offline';
-import { routes } from './routes';
+import { navigation } from './navigation';
 import { settings } from './settings';
 
-export const en = { ...common, ...chart, ...routes, ...editor, ...offline, ...settings };
+export const en = { ...common, ...chart, ...navigation, ...editor, ...offline, ...settings };

@@ -1,23 +1,4 @@
-export const routes = {
-  routes: {
-    emptyTitle: 'No routes yet',
-    emptyBody: 'Tap waypoints onto the chart, and see each leg as you go.',
-    new: 'New route',
-    defaultName: 'Route %{number}',
-    legs: { one: '1 leg', other: '%{count} legs' },
-    waypoint: 'Waypoint %{number}',
-    addWaypoint: 'Add waypoint',
-    planHint: 'Tap the chart to add waypoints',
-    editorTitle: 'Route',
-    name: 'Name',
-    nameError: 'Give the route a name of 1 to 60 characters.',
-    total: 'Total',
-    review: 'Review',
-    discard: 'Discard',
-    editOnChart: 'Edit on the chart',
-    active: 'Active',
-    deleteTitle: 'Delete “%{name}”?',
-  },
+export const navigation = {
   navigation: {
     here: 'Navigate here',
     point: 'Chosen point',
