@@ -11,7 +11,7 @@ export type Mark = ScreenPoint & {
   sizeDp: number;
   /** The least charted depth round a danger, where it is known. */
   aroundM: number | null;
-  /** Whether there is land this far to either side of it. */
+  /** Whether there is land under text that reaches this far to each side of it. */
   touchesLand: (reachDp: number) => boolean;
 };
 
@@ -23,6 +23,8 @@ type TileIndex = { anchors: Anchor[]; land: Area[] };
 const LABELLED_SHAPES = new Set(
   'ACHARE RESARE MIPARE TSSLPT UNSARE BRIDGE CBLOHD PIPOHD LNDRGN SEAARE BUAARE'.split(' '),
 );
+// prettier-ignore
+const SIDES = [[0, 0], [-1, 0], [1, 0], [0, -0.5], [0, 0.5]];
 const indexes = new WeakMap<VectorTile, TileIndex>();
 
 function boxOf(paths: readonly number[][]): Box {
@@ -82,7 +84,11 @@ export function marksInView(view: View, tiles: readonly SceneTile[]): Mark[] {
       const marginDp = feature.cls === 'LIGHTS' ? SECTOR_REACH_DP : 40;
       if (x < -marginDp || y < -marginDp || x > view.widthDp + marginDp || y > view.heightDp + marginDp) continue;
       const touchesLand = (reachDp: number): boolean =>
-        [0, -reachDp, reachDp].some((dp) => index.land.some((area) => holds(area, unitX + dp / dpPerUnit, unitY)));
+        SIDES.some(([east, south]) =>
+          index.land.some((area) =>
+            holds(area, unitX + (east * reachDp) / dpPerUnit, unitY + (south * reachDp) / dpPerUnit),
+          ),
+        );
       marks.push({ x, y, feature, sizeDp: size * dpPerUnit, aroundM, touchesLand });
     }
   }

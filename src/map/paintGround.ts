@@ -3,6 +3,7 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 import { DEPTH_AREAS, INLAND_WATERS, STRUCTURES, SUBMERGED_DANGERS } from '../lib/chart/classes';
 import type { TileFeature } from '../lib/chart/vectorTile';
 import { CHART_PALETTES, type ChartColour } from '../theme/chartPalettes';
+import { trueLimits } from './cellEdges';
 import type { ChartStyle } from './chartStyle';
 import { depthBand, isDangerous, type DepthBand } from './depthRules';
 import type { PaintKit } from './paintKit';
@@ -13,6 +14,8 @@ type Pass = {
   takes: (feature: TileFeature) => boolean;
   fill?: [colour: ChartColour, opacity?: number];
   line?: [colour: ChartColour, widthDp: number, dashDp?: number[]];
+  /** The line is a legal limit, so it must not follow the edge of a cell. */
+  isLimit?: boolean;
 };
 
 const INTERSECT = 1;
@@ -38,7 +41,15 @@ function waterPasses({ neededDepthM, highlightDepthsM }: ChartStyle): Pass[] {
       takes: inBands('shallow', 'veryShallow', 'drying'),
       line: ['safetyContour', 2 * SAFETY_CONTOUR_DP + SEAM_DP],
     });
-  passes.push(band('shallow'), band('veryShallow'), band('drying'));
+  passes.push(
+    band('shallow'),
+    band('veryShallow'),
+    {
+      takes: ({ cls, attributes }) => SUBMERGED_DANGERS.has(cls) && isDangerous(attributes, neededDepthM),
+      fill: ['veryShallow', 0.7],
+    },
+    band('drying'),
+  );
   if (highlightDepthsM)
     passes.push({
       takes: ({ cls, attributes: { DRVAL1, DRVAL2 = DRVAL1 } }) =>
@@ -63,7 +74,7 @@ function regulationPasses(zoom: number): Pass[] {
       { takes: oneOf('RECTRC'), line: ['quietInk', 1] },
     );
   if (zoom >= 12.5) passes.push({ takes: oneOf('CBLSUB CBLARE PIPSOL PIPARE'), line: ['magenta', 0.6, [2, 3]] });
-  return passes;
+  return passes.map((pass) => ({ ...pass, isLimit: !pass.fill }));
 }
 
 function groundPasses(style: ChartStyle, zoom: number): Pass[] {
@@ -72,10 +83,6 @@ function groundPasses(style: ChartStyle, zoom: number): Pass[] {
     { takes: ({ cls }) => style.layers.contours && cls === 'DEPCNT', line: ['contour', 0.6] },
     { takes: ({ cls }) => zoom >= 11 && cls === 'DRGARE', line: ['contour', 0.8, [5, 3]] },
     { takes: oneOf('UNSARE'), fill: ['unsurveyed'], line: ['quietInk', 1, [4, 3]] },
-    {
-      takes: ({ cls, attributes }) => SUBMERGED_DANGERS.has(cls) && isDangerous(attributes, style.neededDepthM),
-      fill: ['veryShallow', 0.7],
-    },
     ...regulationPasses(zoom),
     { takes: oneOf('LNDARE'), fill: ['land'] },
     { takes: oneOf('BUAARE'), fill: ['town'] },
@@ -113,11 +120,18 @@ function paintPasses(
     canvas.scale(dpPerUnit, dpPerUnit);
     const square = kit.skia.XYWHRect(0, 0, data.extent, data.extent);
     canvas.clipRect(square, INTERSECT, false);
-    for (const { takes, fill, line } of passes) {
+    for (const { takes, fill, line, isLimit } of passes) {
       const fills = fill ? [kit.fill(palette[fill[0]], fill[1])] : [];
       const strokes = line ? [kit.stroke(palette[line[0]], inUnits(line[1]), line[2]?.map(inUnits))] : [];
       const pathsOf = (features: TileFeature[]): number[][] => features.filter(takes).flatMap(({ paths }) => paths);
-      kit.drawPaths(canvas, pathsOf(areas), true, ...fills, ...strokes);
+      if (isLimit)
+        kit.drawPaths(
+          canvas,
+          areas.filter(takes).flatMap((area) => trueLimits(area, data)),
+          false,
+          ...strokes,
+        );
+      else kit.drawPaths(canvas, pathsOf(areas), true, ...fills, ...strokes);
       if (line) kit.drawPaths(canvas, pathsOf(lines), false, ...strokes);
     }
     canvas.restore();

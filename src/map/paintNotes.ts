@@ -15,7 +15,7 @@ const NAME_LETTERING: Record<string, Lettering> = {
   SEAARE: { font: 'italic', size: 12, colour: 'safetyContour' },
 };
 /** A shape that is cut by tiles or cells has a mark in each piece. */
-const REPEAT_DP = 300;
+const REPEAT_DP = 600;
 const LEAST_LABELLED_DP = 40;
 
 /** The least clearance, rounded down. One that the chart does not give is never shown as a number. */
@@ -40,7 +40,7 @@ function withoutRepeats(repeatDp: number): (mark: Mark, text: string, write: () 
 
 /** Clearances, anchorages, lane directions and the kind of each special area. */
 export function paintNotes(pen: MarkPen, marks: readonly Mark[], view: View, unit: DepthUnit): void {
-  const once = withoutRepeats(REPEAT_DP / 3);
+  const once = withoutRepeats(REPEAT_DP / 6);
   for (const mark of marks) {
     const { cls, type, attributes } = mark.feature;
     const hasRoom = type === 'point' ? view.zoom >= 12 : mark.sizeDp >= LEAST_LABELLED_DP;
@@ -50,6 +50,7 @@ export function paintNotes(pen: MarkPen, marks: readonly Mark[], view: View, uni
         once(mark, text, () => pen.textBeside(mark, text, { font: 'bold', size: 11, colour: 'ink' }));
     } else if (hasRoom && cls === 'TSSLPT' && typeof attributes.ORIENT === 'number') {
       pen.symbol(mark, [{ svg: LANE_ARROW, line: 'magenta' }], 1, attributes.ORIENT - view.bearingDeg);
+      pen.reserve(mark, 14);
     } else if (hasRoom && view.zoom >= 11 && cls === 'ACHARE') {
       pen.symbol(mark, [{ svg: ANCHOR, line: 'magenta' }]);
       pen.reserve(mark, 7);
@@ -64,6 +65,8 @@ export function paintNotes(pen: MarkPen, marks: readonly Mark[], view: View, uni
 export function paintNames(pen: MarkPen, marks: readonly Mark[], zoom: number): void {
   const once = withoutRepeats(REPEAT_DP);
   const places = marks.filter(({ feature: { cls, type, attributes }, sizeDp }) => {
+    // An ocean's name tells a skipper nothing inshore.
+    if (zoom >= 9 && String(attributes.OBJNAM).endsWith(' Ocean')) return false;
     const showsAsPoint = zoom >= (cls === 'BUAARE' ? 9 : 11);
     return NAME_LETTERING[cls] && attributes.OBJNAM && (type === 'point' ? showsAsPoint : sizeDp >= LEAST_LABELLED_DP);
   });
