@@ -38,11 +38,17 @@ function withSpecksAsPoints(feature: Feature, leastSpan: number): Feature[] {
 
 function simplified(feature: Feature, tolerance: number): Feature[] {
   if (feature.type === 'point') return [feature];
-  const paths = feature.paths.map((path) => {
-    const simpler = Clipper.ramerDouglasPeucker(path, tolerance);
-    return feature.type === 'area' && simpler.length < 4 ? path : simpler;
-  });
-  return reshaped(feature, paths);
+  const paths = feature.paths.map((path) => Clipper.ramerDouglasPeucker(path, tolerance));
+  // A reef or a spit too thin to keep its width stays as a line.
+  const slivers =
+    feature.type === 'area' && mustStay(feature) ? feature.paths.filter((_, index) => paths[index].length < 4) : [];
+  return [
+    ...reshaped(feature, paths),
+    ...reshaped(
+      { ...feature, type: 'line' },
+      slivers.map((ring) => [...ring, ring[0]]),
+    ),
+  ];
 }
 
 export function encodeDisplayTile({ id, features }: TileContent, isLeaf: boolean): Uint8Array {
