@@ -1,5 +1,4 @@
-const esModules =
-  'pbf|uuid|@exodus|encoding-sniffer|clipper2-ts|d3-.*|internmap|make-plural|magvar';
+const esModules = 'pbf|uuid|@exodus|encoding-sniffer|clipper2-ts|d3-.*|internmap|make-plural|magvar';
 const phoneModules = '(jest-)?react-native.*|@react-native.*|expo.*|@expo.*|@react-navigation|@shopify';
 const transformIgnorePatterns = [`/node_modules/(?!(${esModules}|${phoneModules})/)`];
 

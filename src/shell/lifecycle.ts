@@ -4,16 +4,13 @@ import { raiseAlert } from '../store/alertStore';
 import { loadSavedStores } from '../store/savedStore';
 import type { Area } from './area';
 
-let stops: (() => void | Promise<void>)[] = [];
-
 /** An area that fails to start is reported, and the others run without it. */
 export async function startAreas(areas: readonly Area[]): Promise<void> {
   await loadSavedStores();
   await Promise.all(
     areas.map(async (area, index) => {
       try {
-        const stop = await area.start?.();
-        if (stop) stops.push(stop);
+        await area.start?.();
       } catch (error) {
         raiseAlert({
           id: `startFailed${index}`,
@@ -23,10 +20,4 @@ export async function startAreas(areas: readonly Area[]): Promise<void> {
       }
     }),
   );
-}
-
-export async function stopAreas(): Promise<void> {
-  const stopping = stops;
-  stops = [];
-  await Promise.allSettled(stopping.map(async (stop) => stop()));
 }

@@ -21,7 +21,7 @@ export async function askForLocation(): Promise<void> {
   await applyPermission(await gps().askPermission());
 }
 
-export async function stopGps(): Promise<void> {
+async function stopGps(): Promise<void> {
   const stopping = watching;
   watching = null;
   (await stopping)?.();

@@ -1,6 +1,5 @@
 import { createContext, useContext, type ComponentType, type ReactElement } from 'react';
 
-import type { Bbox } from '../../lib/geo/bbox';
 import type { LatLon } from '../../lib/geo/sphere';
 import type { Place } from '../../lib/places/place';
 import type { Waypoint } from '../../lib/routes/route';
@@ -31,11 +30,7 @@ export type SlotProps = {
   draftShapes: RouteProps;
   /** A line in the panel for planning on the chart. */
   draftStatus: RouteProps;
-  /** Lines of the navigation panel. */
-  navigationRows: NoProps;
-  regionRows: { regionId: string; bbox: Bbox };
   placeActions: { place: Place };
-  conditionsCards: { at: LatLon };
   moreRows: NoProps;
   settingsRows: NoProps;
   boatFields: NoProps;

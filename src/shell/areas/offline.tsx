@@ -1,5 +1,4 @@
-import { files } from '../../services/files/files';
 import { loadRegions } from '../../store/regionStore';
 import type { Area } from '../area';
 
-export const offline: Area = { start: loadRegions, wipe: () => files().remove('charts') };
+export const offline: Area = { start: loadRegions };

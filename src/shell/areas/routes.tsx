@@ -24,16 +24,13 @@ export const routes: Area = {
   provideServices: () => sounder.provide(deviceSounder),
   async start() {
     if (usePractice.getState().running) await endPractice();
-    const stops = [
-      onFix(markWaitingMob),
-      onFix(guideByFix),
-      watchForLostFix(),
-      soundAlerts(),
-      useNavSession.subscribe(stayAwakeWhileNavigating),
-    ];
+    onFix(markWaitingMob);
+    onFix(guideByFix);
+    watchForLostFix();
+    soundAlerts();
+    useNavSession.subscribe(stayAwakeWhileNavigating);
     stayAwakeWhileNavigating();
     await loadRoutes();
-    return () => stops.forEach((stop) => stop());
   },
   pages: { RouteEditor: { title: 'routes.editorTitle', component: RouteEditorScreen } },
   slots: {
