@@ -137,3 +137,24 @@ test('the practice boat sails its passage to the end', async ({ app }) => {
   await expect(app.get('chart.sog.value')).toHaveText('6.0');
   await expect(app.get('nav.leg')).toHaveText('Arrived at Petrel Cove', { timeout: 150_000 });
 });
+
+test('measuring gives distance and bearing, and a pinch changes the scale', async ({ app }) => {
+  await app.startOnChart(PRACTICE_ROADS);
+  async function measureEastNm() {
+    await app.longPress(await app.onMap(-50, 60));
+    await app.tap('point.measure');
+    await expect(app.get('measure')).toBeVisible();
+    await app.tapAt(await app.onMap(50, 60));
+    await expect(app.get('measure')).toContainText('090°T');
+    const distanceNm = Number(/([\d.]+) NM/.exec(await app.get('measure').innerText())![1]);
+    await app.tap('measure.action');
+    return distanceNm;
+  }
+  // 100 dp at zoom 13 and 38°N are 752 m.
+  expect(await measureEastNm()).toBe(0.41);
+  await app.drag(
+    [await app.onMap(-20, 0), await app.onMap(-120, 0)],
+    [await app.onMap(20, 0), await app.onMap(120, 0)],
+  );
+  expect(await measureEastNm()).toBeLessThan(0.3);
+});
