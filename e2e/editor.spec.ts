@@ -44,6 +44,8 @@ test('a point is dragged, a leg is split, and both are undone', async ({ app, pa
 
   await app.tap('plan.discard');
   await app.tap('confirm.cancel');
+  // A draft is saved just after it shows, and nothing on the screen says when.
+  await page.waitForTimeout(2000);
   await page.reload();
   await expect(total).toHaveText(drawn);
 });

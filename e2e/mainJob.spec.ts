@@ -95,6 +95,10 @@ test('acceptance check 5: one tap on MOB saves a place and starts navigation to 
   await app.fix({ lat: PRACTICE_ROADS.lat + 0.001, lon: PRACTICE_ROADS.lon });
   await expect(app.get('nav.bearing.value')).toHaveText('180°');
   await expect(app.get('nav.distance.value')).toHaveText('111');
+  // Navigation starts before the mark is saved. A place is listed only once it is stored.
+  await app.tap('tab.more');
+  await app.tap('more.places');
+  await expect(app.get('places.row')).toContainText('MOB');
   await page.reload();
   await expect(app.get('nav.leg')).toContainText('MOB');
   await app.tap('tab.more');
