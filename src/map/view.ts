@@ -64,15 +64,6 @@ export function worldBounds(view: View): { left: number; top: number; right: num
   return { left: Math.min(...xs), top: Math.min(...ys), right: Math.max(...xs), bottom: Math.max(...ys) };
 }
 
-export function viewBbox(view: View): Bbox {
-  const { left, top, right, bottom } = worldBounds(view);
-  const northWest = fromWorld({ x: left, y: top });
-  const southEast = fromWorld({ x: right, y: bottom });
-  return right - left >= 1
-    ? [-180, southEast.lat, 180, northWest.lat]
-    : [northWest.lon, southEast.lat, southEast.lon, northWest.lat];
-}
-
 /** `x` is not wrapped, so it places the tile beside its neighbours across 180°. */
 export function tilesInView(view: View, z: number): TileId[] {
   const { left, top, right, bottom } = worldBounds(view);

@@ -7,14 +7,6 @@ export function bboxWidthDeg([west, , east]: Bbox): number {
   return east >= west ? east - west : east - west + 360;
 }
 
-export function bboxCentre(bbox: Bbox): LatLon {
-  return { lat: (bbox[1] + bbox[3]) / 2, lon: wrapSignedDeg(bbox[0] + bboxWidthDeg(bbox) / 2) };
-}
-
-export function bboxContains(bbox: Bbox, { lat, lon }: LatLon): boolean {
-  return lat >= bbox[1] && lat <= bbox[3] && bboxWidthDeg([bbox[0], 0, lon, 0]) <= bboxWidthDeg(bbox);
-}
-
 /** The box around a path of at least one point, each leg taken the short way round the world. */
 export function bboxOfPath(points: readonly LatLon[]): Bbox {
   let lon = points[0].lon;
